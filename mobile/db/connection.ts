@@ -1,0 +1,102 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+import { migrations } from './migrations'
+
+export interface SqlDriver {
+  /** One statement. Rows are arrays in column order. */
+  query(sql: string, params: unknown[]): Promise<{ rows: unknown[][]; changes: number }>
+  /** Any number of statements, without results. */
+  exec(sql: string): Promise<void>
+}
+
+/** What a query function takes: the database, or a transaction on it. */
+export type Queries = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>
+
+export type Database = Queries & {
+  /** All or nothing. Inside, use only `tx`: the database itself waits until this ends. */
+  atomically<T>(work: (tx: Queries) => Promise<T>): Promise<T>
+  /** Fires after a commit that changed rows, with the names of their tables. */
+  onChange(listener: (tables: ReadonlySet<string>) => void): () => void
+  /** Empties the write-ahead log, where deleted text would otherwise linger. */
+  scrub(): Promise<void>
+}
+
+export class NewerDatabaseError extends Error {}
+
+export async function connect(driver: SqlDriver): Promise<Database> {
+  await driver.exec(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON'
+  )
+  await migrate(driver)
+
+  const listeners = new Set<(tables: ReadonlySet<string>) => void>()
+  let tail: Promise<unknown> = Promise.resolve()
+
+  // One connection has no isolation, so statements and whole transactions take turns.
+  function inTurn<T>(work: (changed: Set<string>) => Promise<T>): Promise<T> {
+    const changed = new Set<string>()
+    const result = tail.then(() => work(changed))
+    tail = result.catch(() => undefined)
+    void result.then(
+      () => changed.size > 0 && listeners.forEach((listener) => listener(changed)),
+      () => undefined
+    )
+    return result
+  }
+
+  const queries = drizzle((sql, params, method) =>
+    inTurn((changed) => execute(driver, changed, sql, params, method))
+  )
+  return Object.assign(queries, {
+    atomically: <T>(work: (tx: Queries) => Promise<T>) =>
+      inTurn((changed) => {
+        const tx = drizzle((sql, params, method) => execute(driver, changed, sql, params, method))
+        return transact(driver, () => work(tx))
+      }),
+    onChange(listener: (tables: ReadonlySet<string>) => void) {
+      listeners.add(listener)
+      return () => void listeners.delete(listener)
+    },
+    scrub: () => inTurn(() => driver.exec('PRAGMA wal_checkpoint(TRUNCATE)')),
+  })
+}
+
+const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i
+
+async function execute(
+  driver: SqlDriver,
+  changed: Set<string>,
+  sql: string,
+  params: unknown[],
+  method: string
+): Promise<{ rows: unknown[] }> {
+  const { rows, changes } = await driver.query(sql, params)
+  const table = WRITTEN_TABLE.exec(sql)?.[1]
+  // With RETURNING, SQLite counts changes only after the last row has been read.
+  const wrote = /\sreturning\s/i.test(sql) ? rows.length > 0 : changes > 0
+  if (table && wrote) changed.add(table)
+  return { rows: method === 'get' ? rows[0] : rows }
+}
+
+async function migrate(driver: SqlDriver): Promise<void> {
+  const version = Number((await driver.query('PRAGMA user_version', [])).rows[0][0])
+  if (version > migrations.length) throw new NewerDatabaseError()
+  if (version === migrations.length) return
+  await transact(driver, () =>
+    driver.exec(
+      [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(';\n')
+    )
+  )
+}
+
+async function transact<T>(driver: SqlDriver, work: () => Promise<T>): Promise<T> {
+  await driver.exec('BEGIN IMMEDIATE')
+  try {
+    const result = await work()
+    await driver.exec('COMMIT')
+    return result
+  } catch (error) {
+    // A full disk rolls back by itself, and that second failure would hide the first.
+    await driver.exec('ROLLBACK').catch(() => undefined)
+    throw error
+  }
+}

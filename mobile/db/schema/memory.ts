@@ -1,0 +1,1 @@
+export type MessageSource = { title: string; url: string }
