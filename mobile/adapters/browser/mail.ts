@@ -1,0 +1,3 @@
+import type { MailAdapters } from '@/lib/ports/mail'
+
+export const mailAdapters: MailAdapters = {}

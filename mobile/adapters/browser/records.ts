@@ -1,0 +1,3 @@
+import type { RecordsAdapters } from '@/lib/ports/records'
+
+export const recordsAdapters: RecordsAdapters = {}

@@ -1,0 +1,3 @@
+import type { ReminderAdapters } from '@/lib/ports/reminders'
+
+export const reminderAdapters: ReminderAdapters = {}

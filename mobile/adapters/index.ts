@@ -1,0 +1,24 @@
+import type { Adapters } from '@/lib/ports'
+import { backendAdapters } from './api'
+import { caregiverAdapters } from './phone/caregiver'
+import { deviceAdapters } from './phone/device'
+import { mailAdapters } from './phone/mail'
+import { poseAdapters } from './phone/pose'
+import { recordsAdapters } from './phone/records'
+import { reminderAdapters } from './phone/reminders'
+import { safetyAdapters } from './phone/safety'
+import { voiceAdapters } from './phone/voice'
+
+export function realAdapters(serverUrl: string): Adapters {
+  return {
+    ...deviceAdapters,
+    ...backendAdapters(serverUrl, deviceAdapters.secrets),
+    ...voiceAdapters,
+    ...reminderAdapters,
+    ...safetyAdapters,
+    ...poseAdapters,
+    ...mailAdapters,
+    ...caregiverAdapters,
+    ...recordsAdapters,
+  }
+}

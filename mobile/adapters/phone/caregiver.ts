@@ -1,0 +1,3 @@
+import type { CaregiverAdapters } from '@/lib/ports/caregiver'
+
+export const caregiverAdapters: CaregiverAdapters = {}

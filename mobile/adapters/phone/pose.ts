@@ -1,0 +1,3 @@
+import type { PoseAdapters } from '@/lib/ports/pose'
+
+export const poseAdapters: PoseAdapters = {}

@@ -1,0 +1,3 @@
+import type { SafetyAdapters } from '@/lib/ports/safety'
+
+export const safetyAdapters: SafetyAdapters = {}

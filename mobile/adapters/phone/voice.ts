@@ -1,0 +1,3 @@
+import type { VoiceAdapters } from '@/lib/ports/voice'
+
+export const voiceAdapters: VoiceAdapters = {}

@@ -1,0 +1,2 @@
+export type MailAdapters = object
+export type MailGateway = object

@@ -1,0 +1,3 @@
+import type { Handler } from '../types'
+
+export const replyToAppointment: Handler<'appointment'> = async () => ({ say: '' })

@@ -1,0 +1,3 @@
+import type { Handler } from '../types'
+
+export const replyToChat: Handler<'chat'> = async () => ({ say: '' })
