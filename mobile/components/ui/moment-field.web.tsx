@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { attempt } from './failure'
+import { boxClass, Field } from './field'
+import type { MomentFieldProps } from './moment-field'
+import { useTextStyle } from './text'
+
+export function MomentField({
+  mode,
+  value,
+  onChange,
+  label,
+  hint,
+  error,
+  ref,
+}: MomentFieldProps): ReactNode {
+  const { fontFamily, fontSize } = useTextStyle('body')
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <input
+        ref={ref}
+        type={mode}
+        // Without a limit the year takes six digits.
+        max={mode === 'date' ? '9999-12-31' : undefined}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        className={boxClass(error)}
+        style={{ fontFamily, fontSize }}
+        value={value}
+        onChange={({ target }) => void attempt(() => onChange(target.value))}
+      />
+    </Field>
+  )
+}
