@@ -1,0 +1,5 @@
+import type { Adapters } from '@/lib/ports'
+
+export function withSimulatedFalls(adapters: Adapters): Adapters {
+  return adapters
+}

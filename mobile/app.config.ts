@@ -1,0 +1,98 @@
+import type { ExpoConfig } from 'expo/config'
+
+export default function appConfig(): ExpoConfig {
+  const variant = VARIANTS[process.env.APP_VARIANT ?? 'production']
+  if (!variant) throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}`)
+  return {
+    name: variant.name,
+    slug: 'clementine',
+    version: '1.0.0',
+    scheme: variant.scheme,
+    icon: asset('images/icon.png'),
+    userInterfaceStyle: 'automatic',
+    platforms: ['ios', 'android', 'web'],
+    ios: {
+      bundleIdentifier: variant.id,
+      supportsTablet: true,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+      package: variant.id,
+      allowBackup: false,
+      adaptiveIcon: { foregroundImage: asset('images/adaptive-icon.png'), backgroundColor: PAPER },
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+    },
+    web: { bundler: 'metro', output: 'single', favicon: asset('images/favicon.png') },
+    plugins: [
+      'expo-font',
+      'expo-asset',
+      'expo-localization',
+      'expo-background-task',
+      '@react-native-community/datetimepicker',
+      'expo-router',
+      ['expo-sqlite', { useSQLCipher: true }],
+      ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: asset('images/splash.png'),
+          imageWidth: 200,
+          backgroundColor: PAPER,
+          dark: { backgroundColor: INK },
+        },
+      ],
+      [
+        'expo-notifications',
+        {
+          icon: asset('images/notification-icon.png'),
+          sounds: [asset('sounds/chime.wav'), asset('sounds/alarm.wav')],
+        },
+      ],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE,
+          speechRecognitionPermission:
+            'Clementine turns your speech into words on this phone, so that she can answer.',
+        },
+      ],
+      ['expo-audio', { microphonePermission: MICROPHONE, enableBackgroundPlayback: true }],
+      [
+        'expo-camera',
+        {
+          cameraPermission:
+            'Fall watch looks for a fall while its screen is open. No picture is kept or sent.',
+          microphonePermission: MICROPHONE,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-calendar',
+        {
+          calendarPermission:
+            'Clementine copies your appointments to the calendar if you ask her to.',
+          remindersPermission: false,
+        },
+      ],
+    ],
+  }
+}
+
+const VARIANTS: Record<string, { name: string; id: string; scheme: string } | undefined> = {
+  development: { name: 'Clementine Dev', id: 'care.clementine.app.dev', scheme: 'clementine-dev' },
+  staging: {
+    name: 'Clementine Staging',
+    id: 'care.clementine.app.staging',
+    scheme: 'clementine-staging',
+  },
+  production: { name: 'Clementine', id: 'care.clementine.app', scheme: 'clementine' },
+}
+
+const PAPER = '#f6f0e4'
+const INK = '#1c1612'
+const MICROPHONE = 'Clementine listens so that you can talk to her. Your voice stays on this phone.'
+
+// Through the parent folder, so that the same path works from the dev workspace.
+function asset(name: string): string {
+  return `../mobile/assets/${name}`
+}

@@ -1,0 +1,43 @@
+import { DosePrompt } from '@/components/medicines/dose-prompt'
+import { HelpButton } from '@/components/safety/help-button'
+import { PresenceWatch } from '@/components/safety/presence-watch'
+import { SafetyPrompt } from '@/components/safety/safety-prompt'
+import { useTopPrompt } from '@/components/ui/prompt-stack'
+import { goBack, ScreenExtras } from '@/components/ui/screen'
+import { VoiceDock } from '@/components/voice/voice-dock'
+import { useAwakeOnCharger } from '@/lib/hooks/use-awake-on-charger'
+import { useConversation } from '@/lib/hooks/use-services'
+import { router } from 'expo-router'
+import { useEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
+
+/** What every client screen has: listening, Help, and the prompts that can appear over it. */
+export function ClientFrame({ children }: { children: ReactNode }): ReactNode {
+  const conversation = useConversation()
+  const covered = useTopPrompt() !== null
+  useAwakeOnCharger()
+  useEffect(() => {
+    conversation.start(navigate)
+    return () => conversation.stop()
+  }, [conversation])
+
+  return (
+    <PresenceWatch>
+      <View className="flex-1" aria-hidden={covered} {...{ inert: covered }}>
+        <ScreenExtras value={extras}>{children}</ScreenExtras>
+      </View>
+      <DosePrompt />
+      <SafetyPrompt />
+    </PresenceWatch>
+  )
+}
+
+const extras = { action: <HelpButton />, dock: <VoiceDock /> }
+const TABS = ['/', '/today', '/settings']
+
+function navigate(screen: string): void {
+  if (screen === 'back') goBack()
+  // Navigating to a tab from above would stack a second set of tabs.
+  else if (TABS.includes(screen) && router.canDismiss()) router.dismissTo(screen)
+  else router.navigate(screen)
+}

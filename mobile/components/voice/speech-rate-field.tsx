@@ -1,0 +1,26 @@
+import { SliderField } from '@/components/ui/slider-field'
+import type { ReactNode } from 'react'
+
+export function SpeechRateField({
+  value,
+  onChange,
+}: {
+  value: number
+  onChange(rate: number): unknown
+}): ReactNode {
+  const words =
+    value === 1
+      ? 'Usual speed'
+      : `${Math.round(Math.abs(value - 1) * 100)}% ${value < 1 ? 'slower' : 'faster'}`
+  return (
+    <SliderField
+      label="How fast I speak"
+      min={0.5}
+      max={1.5}
+      step={0.1}
+      lessLabel="Slower"
+      moreLabel="Faster"
+      {...{ value, words, onChange }}
+    />
+  )
+}

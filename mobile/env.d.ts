@@ -1,0 +1,12 @@
+/// <reference types="expo/types" />
+/// <reference types="nativewind/types" />
+
+declare module '*.wav' {
+  const asset: number
+  export default asset
+}
+
+declare module '*.tflite' {
+  const asset: number
+  export default asset
+}
