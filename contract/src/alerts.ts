@@ -66,7 +66,7 @@ export type AlertRequest = z.infer<typeof alertRequest>
 
 export const heldAlert = z.object({
   id: incidentId,
-  kind: z.enum(['fall', 'missed_doses', 'silence']),
+  kind: z.enum(['fall', 'help', 'missed_doses', 'silence']),
   /** From now until it is due, worked out afresh for each try. Zero or less is due at once. */
   delayMs: z.number().max(2 * 366 * 86_400_000),
   /** For `missed_doses`: they will all have been due at one time. */
@@ -85,8 +85,8 @@ export const heldAlertsRequest = z.object({
    */
   revision: z.int().min(1),
   /**
-   * All that should now be held. One that is left out is dropped quietly, but for a fall, which
-   * only `allClear` or `POST /alerts` ends. Keep an alert here until its own post has been accepted.
+   * All that should now be held. One that is left out is dropped quietly, but for a fall or help,
+   * which only `allClear` or `POST /alerts` ends. Keep an alert here until its post is accepted.
    * An id that has gone already cannot be moved: it is ignored, and shows in `incidents`.
    */
   held: z.array(heldAlert).max(100),
@@ -111,6 +111,13 @@ export const alert = z.object({
 })
 export type Alert = z.infer<typeof alert>
 
+/**
+ * `retrying` from the gateway's first refusal, and `failed` after a minute of them. The server goes
+ * on trying for a day, so `failed` can still become `sent`.
+ */
+const deliveryStatus = z.enum(['queued', 'retrying', 'sent', 'failed'])
+export type DeliveryStatus = z.infer<typeof deliveryStatus>
+
 /** One thing that happened, under the device's id, with an alert for each coordinator. */
 export const incident = z.object({
   id: incidentId,
@@ -125,11 +132,8 @@ export const incident = z.object({
   seenBy: z.string().nullable(),
   /** An all-clear has followed it. */
   cleared: z.boolean(),
-  /**
-   * `failed` once the gateway has refused for about a minute. The server goes on trying, so
-   * `failed` can still become `sent`.
-   */
-  alerts: z.array(alert),
+  /** `push` is null for a coordinator who has not turned it on. */
+  alerts: z.array(alert.extend({ sms: deliveryStatus, push: deliveryStatus.nullable() })),
 })
 export type Incident = z.infer<typeof incident>
 
