@@ -4,15 +4,8 @@ import { Text } from '@/components/ui/text'
 import { useColors } from '@/lib/hooks/use-colors'
 import { formatDate, type Region } from '@/lib/rules/format'
 import { addDays, type LocalDate } from '@/lib/rules/local-time'
-import {
-  describeTrend,
-  measures,
-  plotTrend,
-  TREND_DAYS,
-  type Measure,
-  type Period,
-  type TrendPoint,
-} from '@/lib/rules/trends'
+import { describeTrend, measures, plotTrend, type Measure, type Period } from '@/lib/rules/trends'
+import { TREND_DAYS, type TrendPoint } from '@clementine/contract/trends'
 import { Fragment, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg'

@@ -8,7 +8,7 @@ import { Text } from './text'
 
 export type Choice<T> = { value: T; label: string; hint?: string }
 
-type ChoiceFieldProps<T> = Omit<FieldProps<T>, 'value'> & {
+type ChoiceFieldProps<T> = Omit<FieldProps<NoInfer<T>>, 'value'> & {
   value: T | null
   choices: readonly Choice<T>[]
   /** Short labels, such as a scale of numbers, side by side. */

@@ -1,8 +1,8 @@
+import type { TrendPoint } from '@clementine/contract/trends'
 import { average, moodWord, type Scores } from './check-in'
 import { formatCount } from './format'
 import { daysBetween, type LocalDate } from './local-time'
 
-export type TrendPoint = Scores & { date: LocalDate }
 export type Measure = keyof Scores
 export type Period = { today: LocalDate; days: number }
 
@@ -13,8 +13,6 @@ export type Plot = {
   line: string
   left: number
 }
-
-export const TREND_DAYS = 30
 
 export const measures: Record<Measure, { title: string; ticks: number[] }> = {
   pain: { title: 'Pain', ticks: [0, 5, 10] },
