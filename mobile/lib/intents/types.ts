@@ -27,6 +27,8 @@ export type WordsContext = {
   now: { date: LocalDate; time: LocalTime }
   /** Names and nicknames of the person's own medicines. */
   medicines: string[]
+  /** The device's region, which settles whether 3/4 is in March or April. */
+  country?: string
 }
 
 // `unclear` means that the topic is known and the action is not, so the handler asks.

@@ -1,0 +1,119 @@
+import { LONGEST_REQUEST, toWords } from './normalise'
+
+export type SoundMatch = { name: string; exact: boolean }
+
+/**
+ * The names that are in what was heard, best first. `exact` is false for one that only sounds
+ * alike ("met foreman") or was said in part, which must be confirmed before it is acted on.
+ */
+export function matchBySound(heard: string, names: readonly string[]): SoundMatch[] {
+  let rest = ` ${plain(heard.slice(0, LONGEST_REQUEST)).join(' ')} `
+  const exact: string[] = []
+  // The longest name takes its words first, so "insulin glargine" is not also "insulin".
+  for (const name of [...new Set(names)].sort((a, b) => b.length - a.length)) {
+    const spelled = new RegExp(` ${plain(name).join(' ').replace(/\./g, '\\.')}s? `)
+    const twin = exact.some((other) => plain(other).join() === plain(name).join())
+    if (!plain(name).length || !(twin || spelled.test(rest))) continue
+    exact.push(name)
+    rest = rest.replace(spelled, ' and ')
+  }
+  const runs = runsOf(rest.trim().split(' '))
+  const alike = [...new Set(names)]
+    .filter((name) => !exact.includes(name))
+    .map((name) => ({ name, distance: closest(runs, name) }))
+    .filter(({ distance }) => distance <= FURTHEST)
+    .sort((a, b) => a.distance - b.distance)
+  return [
+    ...exact.map((name) => ({ name, exact: true })),
+    ...alike.map(({ name }) => ({ name, exact: false })),
+  ]
+}
+
+const LONGEST_RUN = 5
+const FURTHEST = 0.23
+const SHORTEST_SOUND = 4
+
+const EVERYDAY = new Set(
+  `i my the a an of and but it them all both except not have had has did do take took taken taking
+  skip skipped just already this that today tonight morning evening night afternoon pill pills
+  tablet tablets medicine medicines dose one yes no is what when for to me please mg you`.split(
+    /\s+/
+  )
+)
+
+const SPELLINGS: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/gh(?![aeiou])/g, ''],
+  [/ch(?=[lr])|ck|q/g, 'k'],
+  [/[cst]h/g, 't'],
+  [/c(?=[eiy])|^x|z/g, 's'],
+  [/x/g, 'ks'],
+  [/c/g, 'k'],
+  [/([^aeiou])e$/, '$1'],
+  [/(?!^)[wh]/g, ''],
+  [/[aeiouy]/g, 'a'],
+]
+
+const NEIGHBOURS = ['bp', 'dt', 'gk', 'fv', 'mn', 'bv', 'gj', 'lr'].flatMap(([a, b]) => [
+  a + b,
+  b + a,
+])
+
+function plain(text: string): string[] {
+  return toWords(text).map((word) => word.text)
+}
+
+// A recogniser splits an unknown name into words that it knows.
+function runsOf(words: string[]): string[] {
+  const sounds = words.map(soundOf)
+  const runs = new Set<string>()
+  for (let from = 0; from < words.length; from++) {
+    for (let to = from + 1; to <= Math.min(words.length, from + LONGEST_RUN); to++) {
+      const telling = words.slice(from, to).some((word) => !EVERYDAY.has(word))
+      if (telling) runs.add(joined(sounds.slice(from, to)))
+    }
+  }
+  return [...runs]
+}
+
+function closest(runs: string[], name: string): number {
+  const words = plain(name).filter((word) => !/^\d/.test(word))
+  const telling = words.filter((word) => !EVERYDAY.has(word) && word.length > 5)
+  const forms = new Set([
+    joined(words.map(soundOf)),
+    ...telling.map((word) => joined([soundOf(word)])),
+  ])
+  let best = Infinity
+  for (const form of forms) {
+    if (form.length < SHORTEST_SOUND) continue
+    for (const run of runs) {
+      if (Math.abs(run.length - form.length) > form.length / 3) continue
+      best = Math.min(best, distance(run, form) / form.length)
+    }
+  }
+  return best
+}
+
+function soundOf(word: string): string {
+  return SPELLINGS.reduce((sound, [spelling, as]) => sound.replace(spelling, as), word)
+}
+
+function joined(sounds: string[]): string {
+  return sounds.join('').replace(/(.)\1+/g, '$1')
+}
+
+// Edit distance in which a vowel, or a swap of similar consonants, costs half.
+function distance(a: string, b: string): number {
+  const gap = (sound: string): number => (sound === 'a' ? 0.5 : 1)
+  let row = [0]
+  for (let j = 0; j < b.length; j++) row.push(row[j] + gap(b[j]))
+  for (const sound of a) {
+    const next = [row[0] + gap(sound)]
+    for (let j = 0; j < b.length; j++) {
+      const swap = sound === b[j] ? 0 : NEIGHBOURS.includes(sound + b[j]) ? 0.5 : 1.25
+      next.push(Math.min(row[j] + swap, row[j + 1] + gap(sound), next[j] + gap(b[j])))
+    }
+    row = next
+  }
+  return row[b.length]
+}
