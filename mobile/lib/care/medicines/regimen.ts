@@ -1,0 +1,64 @@
+import type { Queries } from '@/db/connection'
+import {
+  deleteDoseEvents,
+  insertDoseEvents,
+  listRecentDoseEvents,
+  updateDoseEvents,
+} from '@/db/dose-events'
+import { listMedicines, updateMedicine } from '@/db/medicines'
+import { findProfile } from '@/db/profiles'
+import { after } from '@/lib/rules/local-time'
+import { catchUp } from '@/lib/rules/medicines/catch-up'
+import { COMPLIANCE_MS } from '@/lib/rules/medicines/dose-status'
+import type { Revision } from '@/lib/rules/medicines/revise'
+import type { Regimen } from '@/lib/rules/medicines/schedule'
+import { perCare, type Care } from '../context'
+
+/** The regimen, brought up to date with the clock. While nothing changes it costs no query. */
+export async function readRegimen(care: Care): Promise<Regimen> {
+  const cache = cacheOf(care)
+  const { held } = cache
+  if (held && !catchUp(held, held.setupFinishedAt, care.now(), care.region().zone)) return held
+  // Transactions take turns, so any later write clears this only after it has been set.
+  return (cache.held = await care.db.atomically((tx) => settleRegimen(care, tx)))
+}
+
+/** The same, inside a transaction that goes on to change it. */
+export async function settleRegimen(care: Care, tx: Queries): Promise<Stored> {
+  const now = care.now()
+  const stored = await readStored(tx, now)
+  const due = catchUp(stored, stored.setupFinishedAt, now, care.region().zone)
+  if (!due) return stored
+  await writeRevision(care, tx, { ...due, removed: [] })
+  for (const { id } of due.extended) await updateMedicine(tx, id, { generatedThrough: due.through })
+  return readStored(tx, now)
+}
+
+export async function writeRevision(care: Care, tx: Queries, revision: Revision): Promise<void> {
+  await deleteDoseEvents(tx, revision.removed)
+  await updateDoseEvents(tx, revision.changed)
+  await insertDoseEvents(
+    tx,
+    revision.added.map((dose) => ({ id: care.newId(), ...dose }))
+  )
+}
+
+type Stored = Regimen & { setupFinishedAt: Date | null }
+
+const SOURCES = ['medicines', 'dose_events', 'profiles']
+
+const cacheOf = perCare((care) => {
+  const cache: { held: Stored | null } = { held: null }
+  care.db.onChange((tables) => {
+    if (SOURCES.some((name) => tables.has(name))) cache.held = null
+  })
+  return cache
+})
+
+async function readStored(tx: Queries, now: Date): Promise<Stored> {
+  return {
+    medicines: await listMedicines(tx),
+    doses: await listRecentDoseEvents(tx, after(now, -COMPLIANCE_MS)),
+    setupFinishedAt: (await findProfile(tx))?.setupFinishedAt ?? null,
+  }
+}
