@@ -31,9 +31,17 @@ export function wordsBetween(words: Word[], from: number, to: number): Word[] {
   })
 }
 
-/** A run of words as the person gave it, with its capitals and punctuation. */
+/** Words as the person gave them, with their capitals and the punctuation between neighbours. */
 export function asGiven(text: string, words: Word[]): string {
-  return words.length ? text.slice(words[0].start, words[words.length - 1].end) : ''
+  return words
+    .map((word, index) => {
+      const previous = words[index - 1]
+      if (previous?.start === word.start) return ''
+      const between = previous ? text.slice(previous.end, word.start) : ''
+      return (/[a-z\d]/i.test(between) ? ' ' : between) + text.slice(word.start, word.end)
+    })
+    .join('')
+    .replace(/\s+/g, ' ')
 }
 
 const TOKEN = /\d+(?:[:./-]\d+)*(?:(?:st|nd|rd|th)\b)?|[a-zà-öø-ɏͰ-῿぀-퟿]+(?:['’‘`´ʼ][a-z]+)*|[&@]/gi

@@ -8,6 +8,8 @@ export type Template = {
   match(words: Word[]): Slots | null
   /** Whether the phrasing is anywhere in the words. */
   isIn(words: Word[]): boolean
+  /** Whether the words are how the phrasing begins, up to its first slot at most. */
+  startsWith(words: Word[]): boolean
   /** Each place where it is. */
   findAll(words: Word[]): { before: Word[]; found: Word[]; after: Word[] }[]
 }
@@ -22,6 +24,7 @@ export function template(phrasings: string, vocabulary: Vocabulary = {}): Templa
   const source = once(() => toSource(phrasings, vocabulary, slots))
   const whole = once(() => new RegExp(`^${source()}$`))
   const anywhere = once(() => new RegExp(`\\b${source()}`, 'g'))
+  const opening = once(() => new RegExp(`^${toOpening(source())}$`))
   return {
     match(words) {
       const line = lineOf(words)
@@ -37,6 +40,7 @@ export function template(phrasings: string, vocabulary: Vocabulary = {}): Templa
       return filled
     },
     isIn: (words) => lineOf(words).search(anywhere()) >= 0,
+    startsWith: (words) => opening().test(lineOf(words)),
     findAll: (words) =>
       [...lineOf(words).matchAll(anywhere())].map(({ 0: said, index }) => ({
         before: wordsBetween(words, 0, index),
@@ -67,6 +71,11 @@ export function consistsOf(
   return reached.get(words.length) === true
 }
 
+export function without(words: Word[], unwanted: Template): Word[] {
+  const found = unwanted.findAll(words).flatMap((place) => place.found)
+  return found.length ? words.filter((word) => !found.includes(word)) : words
+}
+
 const LONGEST_ANSWER = 30
 const lines = new WeakMap<Word[], string>()
 
@@ -86,7 +95,7 @@ function lineOf(words: Word[]): string {
 }
 
 function toSource(phrasings: string, vocabulary: Vocabulary, slots: string[]): string {
-  const parts = phrasings.trim().match(/<\w+>|\{\w+\}|[a-z0-9?]+|[^ ]/g) ?? []
+  const parts = phrasings.trim().match(/<\w+>|\{\w+\}|[a-z0-9?-]+|[^ ]/g) ?? []
   const sources = parts.map((part) => {
     if (part[0] === '<') return toSource(vocabulary[part.slice(1, -1)], vocabulary, slots)
     if (part[0] !== '{') return /[a-z0-9]/.test(part) ? `${part} ` : (SYMBOLS[part] ?? part)
@@ -94,6 +103,10 @@ function toSource(phrasings: string, vocabulary: Vocabulary, slots: string[]): s
     return '((?:\\S+ )+?)'
   })
   return `(?:${sources.join('')})`
+}
+
+function toOpening(source: string): string {
+  return source.replace(/\\S\+ /g, '$$').replace(/[a-z0-9][a-z0-9?-]* /g, '(?:$&|$$)')
 }
 
 // Compiling waits for the first utterance, so that it never delays the first screen.

@@ -1,0 +1,57 @@
+import type { Word } from '../normalise'
+import * as said from '../phrasings/appointment'
+import { firstMatch, type Request } from '../request'
+import { findWhen } from '../spoken-time'
+import { without } from '../template'
+import { toTitle } from '../title'
+import type { IntentOf, SpokenWhen } from '../types'
+
+type AppointmentIntent = IntentOf<'appointment'>
+
+export function readAppointment(request: Request): AppointmentIntent | undefined {
+  const { text, words, when } = request
+  if (said.NOT_FOR_THE_CALENDAR.isIn(request.rest) && !said.OWN_CALENDAR.isIn(words))
+    return undefined
+  const booked = said.BOOKED.isIn(words)
+  const moved = said.MOVE.match(words)?.rest
+  if (moved) {
+    const move = readMove(request, moved)
+    return booked || isSaid(move.when) ? move : undefined
+  }
+  const holds = {
+    booked,
+    when: isSaid(when),
+    moment: Boolean(when.date && when.time),
+    'booked-when': booked && isSaid(when),
+  }
+  const possible = said.APPOINTMENTS.filter(
+    ({ needs }) => needs?.some((need) => holds[need]) ?? true
+  )
+  const found =
+    firstMatch(possible, request.rest) ??
+    firstMatch(possible, without(request.rest, said.VAGUE_TIME))
+  if (!found) return undefined
+  const action =
+    found.action === 'day' && said.VAGUE_TIME.isIn(request.rest) ? 'list' : found.action
+  return { route: 'appointment', action, title: toTitle(text, found.slots.title), when }
+}
+
+// The new time follows the first "to" that has nothing but a time after it, which leaves alone
+// the one in "my trip to Leeds" and the one in "quarter to ten".
+function readMove({ text, context }: Request, words: Word[]): AppointmentIntent {
+  const split = said.TO_NEW_TIME.findAll(words)
+    .map(({ before, after }) => ({ before, ...findWhen(after, context) }))
+    .find(({ rest }) => !without(rest, said.VAGUE_TIME).length)
+  const old = findWhen(split?.before ?? words, context)
+  return {
+    route: 'appointment',
+    action: 'move',
+    title: toTitle(text, old.rest),
+    when: split?.when ?? {},
+    from: isSaid(old.when) ? old.when : undefined,
+  }
+}
+
+function isSaid({ date, time }: SpokenWhen): boolean {
+  return Boolean(date ?? time)
+}

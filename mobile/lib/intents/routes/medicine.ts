@@ -1,0 +1,73 @@
+import { asGiven, toLine, toWords, type Word } from '../normalise'
+import * as said from '../phrasings/medicine'
+import { firstMatch, type Request } from '../request'
+import { matchBySound } from '../sounds-like'
+import { findWhen } from '../spoken-time'
+import { without } from '../template'
+import type { IntentOf, PartOfDay } from '../types'
+
+type MedicineIntent = IntentOf<'medicine'>
+
+export function readMedicine(request: Request): MedicineIntent | undefined {
+  const { rest, words, context } = request
+  const plain = firstMatch(said.PLAINLY_MEDICINE, rest)
+  if (plain) return describe(request, plain.action, [])
+  const found = firstMatch(said.ABOUT_A_MEDICINE, rest)
+  if (!found || said.NOT_A_MEDICINE.isIn(words)) return undefined
+  const named = found.slots.medicine ?? []
+  if (!namesMedicine(found.slots.medicine ?? words, context.medicines)) return undefined
+  const intent = describe(request, found.action, named)
+  if (found.action !== 'took' && found.action !== 'skip') return intent
+  if (request.isQuestion)
+    return { ...intent, action: found.action === 'took' ? 'did-take' : 'advice' }
+  const ahead = intent.date !== undefined && intent.date > context.now.date
+  return !ahead && isOnlyMedicines(named, context.medicines)
+    ? intent
+    : { ...intent, action: 'unclear' }
+}
+
+function namesMedicine(words: Word[], medicines: string[]): boolean {
+  return said.ANY_MEDICINE.isIn(words) || matchBySound(toLine(words), medicines).length > 0
+}
+
+const MEALS: [RegExp, PartOfDay][] = [
+  [/\bbreakfast /, 'morning'],
+  [/\blunch(time)? /, 'afternoon'],
+  [/\b(dinner|supper|teatime) /, 'evening'],
+  [/\bbed(time)? /, 'night'],
+]
+
+function describe(
+  request: Request,
+  action: MedicineIntent['action'],
+  named: Word[]
+): MedicineIntent {
+  const { text, words, context } = request
+  const past = action === 'took' || action === 'did-take'
+  const { when, partOfDay } = past ? findWhen(words, { ...context, past }) : request
+  const isNickname = matchBySound(toLine(named), context.medicines).some(({ exact }) => exact)
+  const isNamed =
+    isNickname || without(without(named, said.AROUND_A_NAME), said.AN_AMOUNT).length > 0
+  return {
+    route: 'medicine',
+    action,
+    medicine: isNamed ? asGiven(text, named).replace(/^(my|the|an?) /i, '') : undefined,
+    partOfDay: partOfDay ?? MEALS.find(([meal]) => meal.test(toLine(words)))?.[1],
+    date: when.date,
+  }
+}
+
+// A dose is recorded only when every word is accounted for: "I took my pills to the chemist",
+// "some of my pills" and "all but the water pill" each leave words over.
+function isOnlyMedicines(named: Word[], medicines: string[]): boolean {
+  const matches = matchBySound(toLine(named), medicines)
+  const spelled = matches.filter(({ exact }) => exact).flatMap(({ name }) => toWords(name))
+  const unexplained = without(named, said.AROUND_A_NAME).filter(
+    (word) => !spelled.some(({ text }) => word.text === text || word.text === `${text}s`)
+  )
+  const over = matches.length ? without(unexplained, said.AN_AMOUNT) : unexplained
+  if (!over.length) return true
+  if (said.IN_PART.isIn(over) || said.AN_AMOUNT.match(over)) return false
+  if (!matches.length) return said.A_NAME_ALONE.match(named) !== null
+  return matchBySound(toLine(over), medicines).length > 0
+}
