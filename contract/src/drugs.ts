@@ -7,7 +7,8 @@ export const drugSearchRequest = z.object({ text: z.string().max(DRUG_QUERY_LIMI
 
 const drugName = z.object({
   name: z.string(),
-  rxcui: z.string(),
+  /** Null for some combinations, and for medicines that are not sold in the United States. */
+  rxcui: z.string().nullable(),
   /** What a brand or a UK name stands for, or null when `name` is that already. */
   generic: z.string().nullable(),
 })

@@ -1,9 +1,12 @@
+import type { SearchWord } from '@/db/keywords'
+
 /** The words that carry a text's meaning, in one spelling: "Mum's roses" gives mother, rose. */
 export function keywordsOf(text: string): string[] {
   const words = fold(text)
+    .replace(/\bcan(?:'?t| ?not) (?:stand|bear)\b/g, 'dislike')
     .replace(/\b(?:cannot|\w+n't|dont|doesnt|didnt|isnt|cant|no longer)\b/g, 'not')
     .replace(/'(?:s|m|re|ve|ll|d)\b|'/g, '')
-    .split(/[^\p{L}\p{N}]+/u)
+    .split(BETWEEN_WORDS)
     .filter((word) => word && !FILLER.has(word))
     .map(stem)
   return [...new Set(words.map((word) => SAME.get(word) ?? word))]
@@ -17,6 +20,29 @@ export function topicsOf(text: string): string[] {
 export function isNegative(text: string): boolean {
   return keywordsOf(text).some((word) => NEGATIVE.has(word))
 }
+
+/** The same for a fact and its opposite: "I like tea" and "I hate tea". */
+export function claimOf(text: string): string {
+  return keywordsOf(text)
+    .filter((word) => word !== 'not')
+    .map((word) => (word === 'dislike' ? 'like' : word))
+    .sort()
+    .join(' ')
+}
+
+export function hasAll(text: string, words: string[]): boolean {
+  const own = keywordsOf(text)
+  return words.every((word) => own.includes(word))
+}
+
+export function searchWordsOf(query: string): SearchWord[] {
+  return query
+    .split(BETWEEN_WORDS)
+    .filter(Boolean)
+    .map((typed) => ({ typed, keyword: keywordsOf(typed)[0] }))
+}
+
+const BETWEEN_WORDS = /[^\p{L}\p{N}]+/u
 
 // "Will" and "May" are left out, because they are also names.
 const FILLER = new Set(
