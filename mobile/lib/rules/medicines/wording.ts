@@ -57,6 +57,16 @@ export function describeSchedule(
   }
 }
 
+/** "500 mg, confirmed at 8:02 AM". */
+export function describeRecord(dose: Dose, region: Region): string {
+  const { amount, status, respondedAt, snoozedUntil } = dose
+  if (status === 'snoozed' && snoozedUntil)
+    return `${amount}, reminder at ${formatClock(snoozedUntil, region)}`
+  if (status === 'taken' && respondedAt && !dose.asNeeded)
+    return `${amount}, confirmed at ${formatClock(respondedAt, region)}`
+  return amount
+}
+
 /** "at 8:00 AM" for today, and "yesterday at 8:00 AM" for any other day. */
 export function sayWhen(instant: Date, now: Date, region: Region): string {
   const isToday = toLocal(instant, region.zone).date === toLocal(now, region.zone).date

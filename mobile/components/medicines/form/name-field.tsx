@@ -1,0 +1,79 @@
+import { ListGroup, ListRow } from '@/components/ui/list'
+import { Text } from '@/components/ui/text'
+import { TextField } from '@/components/ui/text-field'
+import { useField } from '@/components/ui/use-field'
+import { useCare } from '@/lib/hooks/use-services'
+import { capitalise } from '@/lib/rules/format'
+import { DRUG_QUERY_LIMIT, type DrugName } from '@clementine/contract/drugs'
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useEffect, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import type { MedicineForm } from './use-medicine-form'
+
+/** Free text, with suggestions from the drug name source when it can be reached. */
+export function NameField({ form }: { form: MedicineForm }): ReactNode {
+  const field = useField(form.control, 'name')
+  const [typed, setTyped] = useState('')
+  const text = typed === field.value ? typed.trim().toLowerCase() : ''
+  const found = useDrugNames(text)
+  const exact = found.find((drug) => drug.name.toLowerCase() === text)
+  const { setValue } = form
+  useEffect(() => {
+    if (exact) setValue('rxcui', exact.rxcui)
+  }, [exact, setValue, typed])
+
+  function change(name: string, rxcui: string | null): void {
+    field.onChange(name)
+    setValue('rxcui', rxcui)
+    setTyped(rxcui ? '' : name)
+  }
+
+  return (
+    <View className="gap-2">
+      <TextField
+        label="Medicine name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete="off"
+        {...field}
+        onChange={(name) => change(name, null)}
+      />
+      {found.length > 0 && !exact && (
+        <>
+          <Text variant="small" color="muted-foreground" role="status">
+            Choose the name on your label, or keep what you typed.
+          </Text>
+          <ListGroup>
+            {found.slice(0, MOST_SHOWN).map(({ name, rxcui, generic }) => (
+              <ListRow
+                key={name}
+                title={capitalise(name)}
+                detail={generic ? `Also called ${generic}` : undefined}
+                onPress={() => change(capitalise(name), rxcui)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </View>
+  )
+}
+
+const MOST_SHOWN = 5
+const TYPING_PAUSE_MS = 200
+
+function useDrugNames(text: string): DrugName[] {
+  const { drugs } = useCare().api
+  const [asked, setAsked] = useState('')
+  useEffect(() => {
+    const timer = setTimeout(() => setAsked(text.slice(0, DRUG_QUERY_LIMIT)), TYPING_PAUSE_MS)
+    return () => clearTimeout(timer)
+  }, [text])
+  const { data = [] } = useQuery({
+    queryKey: ['drug-names', asked],
+    queryFn: ({ signal }) => (asked.length < 2 ? [] : drugs.search(asked, signal)),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+  })
+  return text ? data : []
+}
