@@ -1,5 +1,98 @@
-import type { ReactNode } from 'react'
+import { Button } from '@/components/ui/button'
+import { Text } from '@/components/ui/text'
+import { useConversationState } from '@/lib/hooks/use-conversation-state'
+import { useConversation } from '@/lib/hooks/use-services'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import Square from 'lucide-react-native/icons/square'
+import { useState, type ReactNode } from 'react'
+import { Platform, View } from 'react-native'
+import { Halo } from './halo'
+import { TalkButton } from './talk-button'
+import { TypeBox } from './type-box'
+import { UnderPrompts } from './under-prompts'
+import { useTalkWords } from './use-talk-words'
+import { HearingNotice, SpeakingNotice } from './voice-notices'
 
 export function TalkPanel(): ReactNode {
-  return null
+  const conversation = useConversation()
+  const phase = useConversationState('phase')
+  const deaf = useConversationState('deafBecause') !== null
+  const { word, hint } = useTalkWords()
+  const [typing, setTyping] = useState(false)
+  return (
+    <View className="gap-3">
+      <View className="items-center">
+        <Text
+          role="status"
+          aria-live={LIVE}
+          variant="display"
+          color={phase === 'listening' ? 'success' : 'primary'}>
+          {word}
+        </Text>
+        {!deaf && (
+          <>
+            <View className="size-[228px] items-center justify-center">
+              <Halo size={BUTTON} lit={phase === 'listening'} />
+              <TalkButton size={BUTTON} />
+            </View>
+            <Text color="muted-foreground" className="text-center">
+              {hint}
+            </Text>
+          </>
+        )}
+      </View>
+      <UnderPrompts>
+        {deaf || typing ? (
+          <TypeBox autoFocus={typing} />
+        ) : (
+          <Button
+            variant="ghost"
+            size="small"
+            icon={Keyboard}
+            label="Type instead"
+            className="self-center"
+            onPress={() => setTyping(true)}
+          />
+        )}
+      </UnderPrompts>
+      {phase !== 'idle' && <LiveWords />}
+      {deaf && phase === 'speaking' && (
+        <Button
+          variant="outline"
+          size="small"
+          icon={Square}
+          label="Stop speaking"
+          onPress={conversation.hush}
+        />
+      )}
+      <HearingNotice />
+      <SpeakingNotice />
+    </View>
+  )
+}
+
+const BUTTON = 160
+// A phone's screen reader would say "Listening" into the open microphone.
+const LIVE = Platform.OS === 'web' ? 'polite' : 'off'
+
+function LiveWords(): ReactNode {
+  const listening = useConversationState('phase') === 'listening'
+  const heard = useConversationState('heard')
+  const said = useConversationState('said')
+  return (
+    <>
+      {said ? (
+        <View className="rounded-lg border-2 border-primary bg-card p-4">
+          <Text variant="large">{said}</Text>
+        </View>
+      ) : null}
+      {heard && (listening || !said) ? (
+        <View className="self-end rounded-lg bg-accent px-4 py-3">
+          <Text variant="large" color="accent-foreground">
+            {heard}
+          </Text>
+        </View>
+      ) : null}
+    </>
+  )
 }
