@@ -1,0 +1,3 @@
+import { cleanUp } from './clean-up'
+
+export const tasks = { clean_up: cleanUp }
