@@ -30,6 +30,8 @@ export default function appConfig(): ExpoConfig {
       'expo-background-task',
       '@react-native-community/datetimepicker',
       'expo-router',
+      // VisionCamera's pixel buffers need Android 8.
+      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
       ['expo-sqlite', { useSQLCipher: true }],
       ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
       [

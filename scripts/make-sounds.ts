@@ -18,8 +18,9 @@ const sounds: Record<string, Sound> = {
   stop: { notes: [784, 523], gap: 0.08, length: 0.14, decay: 18, gain: 0.4, overtones: BELL },
   chime: { notes: [523, 659, 784], gap: 0.22, length: 0.9, decay: 5, gain: 0.9, overtones: BELL },
   // Low and nearly square, because high tones are the first that older ears lose.
+  // It ends in a rest, in which "stop the alarm" can be heard.
   alarm: {
-    notes: Array.from({ length: 16 }, (_, at) => (at % 2 ? 693 : 520)),
+    notes: Array.from({ length: 24 }, (_, at) => (at >= 16 ? 0 : at % 2 ? 693 : 520)),
     gap: 0.5,
     length: 0.42,
     decay: 0,

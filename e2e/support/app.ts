@@ -89,17 +89,17 @@ export class App {
   async jumpTo(time: string | Date) {
     const target = new Date(time)
     const { clock } = this.page.context()
-    if (this.page.isClosed()) await clock.setSystemTime(target)
-    else await clock.fastForward(target.getTime() - (await this.now()).getTime())
+    // The server first, or a delay that the app files just after its jump would be jumped again.
     await this.backend.setTime(target)
+    if (this.page.isClosed()) await clock.setSystemTime(target)
+    else await clock.fastForward(Math.max(0, target.getTime() - (await this.now()).getTime()))
   }
 
   /** Lets time pass in steps, so that everything on the way has its turn. */
   async pass(ms: number, stepMs: number = ms) {
     for (let passed = 0; passed < ms; passed += stepMs) {
-      await this.page.clock.fastForward(Math.min(stepMs, ms - passed))
+      await this.jumpTo(new Date((await this.now()).getTime() + Math.min(stepMs, ms - passed)))
       await this.page.waitForTimeout(100)
-      await this.backend.setTime(await this.now())
     }
   }
 

@@ -58,7 +58,8 @@ function createRunner(care: Care, voice: Voice, routine: Routine): Runner {
     const { prompts = [], news = [], nextAt } = await routine(care, care.now())
     const due = new Set(prompts.map((prompt) => prompt.key))
     for (const key of announced) if (!due.has(key)) voice.withdraw(key)
-    for (const prompt of prompts) if (!announced.has(prompt.key)) voice.announce(prompt)
+    for (const prompt of prompts)
+      if (!announced.has(prompt.key)) voice.announce(prompt, { standing: true })
     for (const item of news) voice.announce(item)
     announced = due
     return nextAt ? nextAt.getTime() - care.now().getTime() : LONGEST_REST_MS

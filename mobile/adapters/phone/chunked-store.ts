@@ -9,7 +9,7 @@ export function chunkedStore(
   index: KeyValueStore
 ): KeyValueStore {
   async function piecesOf(key: string): Promise<string[]> {
-    return JSON.parse((await index.get(PREFIX + key)) ?? '[]') as string[]
+    return JSON.parse((await index.get(key)) ?? '[]') as string[]
   }
   return {
     async get(key) {
@@ -23,19 +23,15 @@ export function chunkedStore(
       const pieces = value.match(PIECE) ?? ['']
       const names = pieces.map((_, at) => `${key}.${side}${at}`)
       await Promise.all(pieces.map((piece, at) => keychain.set(names[at], piece)))
-      await index.set(PREFIX + key, JSON.stringify(names))
+      await index.set(key, JSON.stringify(names))
       await Promise.all(old.map(keychain.remove))
     },
     async remove(key) {
       await Promise.all((await piecesOf(key)).map(keychain.remove))
-      await index.remove(PREFIX + key)
+      await index.remove(key)
     },
-    keys: async () =>
-      (await index.keys())
-        .filter((key) => key.startsWith(PREFIX))
-        .map((key) => key.slice(PREFIX.length)),
+    keys: index.keys,
   }
 }
 
-const PREFIX = 'keychain.'
 const PIECE = /[^]{1,500}/gu

@@ -6,7 +6,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store'
 import { chunkedStore } from './chunked-store'
-import { preferences } from '../common/preferences'
+import { storageUnder } from '../common/preferences'
 
 // Readable while locked, for background runs; never restored to another phone.
 const options = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
@@ -17,5 +17,5 @@ export const secrets: KeyValueStore = chunkedStore(
     set: (key, value) => setItemAsync(key, value, options),
     remove: (key) => deleteItemAsync(key, options),
   },
-  preferences
+  storageUnder('keychain.')
 )
