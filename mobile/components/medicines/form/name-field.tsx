@@ -22,10 +22,10 @@ export function NameField({ form }: { form: MedicineForm }): ReactNode {
     if (exact) setValue('rxcui', exact.rxcui)
   }, [exact, setValue, typed])
 
-  function change(name: string, rxcui: string | null): void {
+  function change(name: string, chosen?: DrugName): void {
     field.onChange(name)
-    setValue('rxcui', rxcui)
-    setTyped(rxcui ? '' : name)
+    setValue('rxcui', chosen?.rxcui ?? null)
+    setTyped(chosen ? '' : name)
   }
 
   return (
@@ -36,7 +36,7 @@ export function NameField({ form }: { form: MedicineForm }): ReactNode {
         autoCorrect={false}
         autoComplete="off"
         {...field}
-        onChange={(name) => change(name, null)}
+        onChange={change}
       />
       {found.length > 0 && !exact && (
         <>
@@ -44,12 +44,12 @@ export function NameField({ form }: { form: MedicineForm }): ReactNode {
             Choose the name on your label, or keep what you typed.
           </Text>
           <ListGroup>
-            {found.slice(0, MOST_SHOWN).map(({ name, rxcui, generic }) => (
+            {found.slice(0, MOST_SHOWN).map((drug) => (
               <ListRow
-                key={name}
-                title={capitalise(name)}
-                detail={generic ? `Also called ${generic}` : undefined}
-                onPress={() => change(capitalise(name), rxcui)}
+                key={drug.name}
+                title={capitalise(drug.name)}
+                detail={drug.generic ? `Also called ${drug.generic}` : undefined}
+                onPress={() => change(capitalise(drug.name), drug)}
               />
             ))}
           </ListGroup>

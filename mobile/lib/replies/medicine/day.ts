@@ -1,8 +1,8 @@
-import { listAppointments } from '@/db/appointments'
+import { appointmentsOn } from '@/lib/care/appointments-on'
 import type { Care } from '@/lib/care/context'
 import { dosesOn } from '@/lib/care/dose-outlook'
 import { capitalise, formatClock, formatCount, formatDay, formatList } from '@/lib/rules/format'
-import { addDays, toInstant, toLocal, type LocalDate } from '@/lib/rules/local-time'
+import { toLocal, type LocalDate } from '@/lib/rules/local-time'
 import { isAnswered } from '@/lib/rules/medicines/dose-status'
 import { sayStatuses } from '@/lib/rules/medicines/wording'
 import type { Reply } from '../types'
@@ -11,15 +11,15 @@ import type { Reply } from '../types'
 export async function describeDay(care: Care, date: LocalDate): Promise<Reply> {
   const now = care.now()
   const region = care.region()
-  const isToday = date === toLocal(now, region.zone).date
-  const [start, end] = [date, addDays(date, 1)].map((day) => toInstant(day, '00:00', region.zone))
-  const booked = await listAppointments(care.db, start, end)
+  const today = toLocal(now, region.zone).date
+  const isToday = date === today
+  const booked = await appointmentsOn(care, date)
   const scheduled = await dosesOn(care, date)
   const appointments = booked.filter(({ startAt }) => !isToday || startAt >= now)
   const doses = scheduled.filter((dose) => !isToday || !isAnswered(dose))
 
   const day = formatDay(date, now, region)
-  const have = end <= now ? 'had' : 'have'
+  const have = date < today ? 'had' : 'have'
   const visits = appointments.map(
     ({ title, startAt }) => `${title} at ${formatClock(startAt, region)}`
   )
