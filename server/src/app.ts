@@ -2,7 +2,11 @@ import cors from 'cors'
 import { sql } from 'drizzle-orm'
 import express, { type Express } from 'express'
 import helmet from 'helmet'
+import { ackPageRoutes } from './alerts/ack-page'
+import { alertRoutes } from './alerts/routes'
 import { assistantRoutes } from './assistant/routes'
+import { authRoutes } from './auth/routes'
+import { caregiverRoutes } from './caregivers/routes'
 import { deviceRoutes } from './devices/routes'
 import { drugRoutes } from './drugs/routes'
 import { answerErrors, BODY_LIMIT_KB, HttpError, notFound } from './http/errors'
@@ -40,6 +44,10 @@ export function createApp(services: Services): Express {
 
   app.use(
     deviceRoutes(services),
+    alertRoutes(services),
+    ackPageRoutes(services),
+    authRoutes(services),
+    caregiverRoutes(services),
     assistantRoutes(services),
     drugRoutes(services),
     mailRoutes(services)

@@ -1,16 +1,13 @@
-import { TREND_DAYS } from '@clementine/contract/trends'
 import { lt, sql } from 'drizzle-orm'
 import { incidents, mailClaims, rateLimits, sessions, signInCodes, trendPoints } from '../db/schema'
+import { oldestTrendDate } from '../devices/trends'
 import type { Services } from '../services'
 import { addMs, DAY } from '../time'
 
 export async function cleanUp({ db, clock }: Services): Promise<void> {
   const now = clock.now()
-  const oldestTrend = addMs(now, -TREND_DAYS * DAY)
-    .toISOString()
-    .slice(0, 10)
   await db.delete(incidents).where(lt(incidents.createdAt, addMs(now, -ALERT_DAYS * DAY)))
-  await db.delete(trendPoints).where(lt(trendPoints.date, oldestTrend))
+  await db.delete(trendPoints).where(lt(trendPoints.date, oldestTrendDate(now)))
   await db.delete(signInCodes).where(lt(signInCodes.expiresAt, now))
   await db.delete(sessions).where(lt(sessions.expiresAt, now))
   await db.delete(mailClaims).where(lt(mailClaims.expiresAt, now))

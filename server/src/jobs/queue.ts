@@ -49,3 +49,7 @@ export async function cancelClientJobs(tx: Queries, clientId: string): Promise<v
     select graphile_worker.remove_job(key) from graphile_worker.jobs
     where starts_with(key, ${clientJobKey(clientId, '')})`)
 }
+
+export function codeJobKey(email: string): string {
+  return `code/${email}`
+}
