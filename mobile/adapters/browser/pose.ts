@@ -1,3 +1,4 @@
 import type { PoseAdapters } from '@/lib/ports/pose'
+import { PoseCamera } from './pose-camera'
 
-export const poseAdapters: PoseAdapters = {}
+export const poseAdapters: PoseAdapters = { PoseCamera }

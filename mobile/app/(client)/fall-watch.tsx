@@ -1,0 +1,1 @@
+export { FallWatchScreen as default } from '@/components/fall-watch/fall-watch-screen'
