@@ -11,6 +11,7 @@ export function createDrugNameSource(transport: Transport): DrugNameSource {
         path: '/drugs/search',
         body: { text: text.slice(0, DRUG_QUERY_LIMIT) },
         response: drugSearchResponse,
+        auth: 'none',
         signal,
       })
       return drugs
