@@ -52,7 +52,7 @@ export function SearchCard(): ReactNode {
     <Card title="News and weather" icon={Globe}>
       <SwitchRow
         label="Web search"
-        hint="When you ask about news, weather or events, only that question and your town go to a search engine. When this is off, such questions are not sent anywhere."
+        hint="When you ask about news, weather or events, only that question and your town go to a search engine. When this is off, nothing goes there."
         value={searchEnabled}
         onChange={(on) => updateProfile(db, { searchEnabled: on })}
       />
