@@ -6,7 +6,7 @@ import { canSnooze, isAnswered, type DoseAnswer } from '@/lib/rules/medicines/do
 import { promptedRound, type Named, type Round } from '@/lib/rules/medicines/rounds'
 import { nameDoses, sayInstructions } from '@/lib/rules/medicines/wording'
 import type { Expectation, Reply } from '../types'
-import { askYesNo } from '../memory/yes-no'
+import { askYesNo } from '../yes-no'
 import { namesOf } from './names'
 import { recordAnswer } from './outcome'
 import { readRoundAnswer, type RoundAnswer } from './round-answer'

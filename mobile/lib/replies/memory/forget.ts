@@ -8,7 +8,7 @@ import { factsAbout, subjectOf } from '@/lib/rules/memory/recall'
 import { readOwnName } from '@/lib/rules/memory/statements'
 import type { Reply, Turn } from '../types'
 import { asClause } from './recall'
-import { askYesNo } from './yes-no'
+import { askYesNo } from '../yes-no'
 
 export async function replyToForget(care: Care, turn: Turn): Promise<Reply> {
   const subject = subjectOf(turn.text)

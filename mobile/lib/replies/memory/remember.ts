@@ -11,7 +11,7 @@ import { completeCorrection, readOwnName, readStatements } from '@/lib/rules/mem
 import { FACT_LIMIT } from '@clementine/contract/assistant'
 import type { Reply, Turn } from '../types'
 import { asClause } from './recall'
-import { askYesNo } from './yes-no'
+import { askYesNo } from '../yes-no'
 
 export async function replyToStatement(care: Care, said: string, turn: Turn): Promise<Reply> {
   if (said.length > FACT_LIMIT)
