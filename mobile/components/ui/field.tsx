@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import type { ReactNode } from 'react'
+import { use, useEffect, useRef, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from './cn'
 import { Icon } from './icon'
+import { Reveal } from './reveal'
 import { Text } from './text'
 
 export type FieldProps<T> = {
@@ -16,8 +17,14 @@ export type FieldProps<T> = {
 type FrameProps = Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'> & { children: ReactNode }
 
 export function Field({ label, hint, error, children }: FrameProps): ReactNode {
+  const frame = useRef<View>(null)
+  const reveal = use(Reveal)
+  const wrong = Boolean(error)
+  useEffect(() => {
+    if (wrong && frame.current) reveal(frame.current)
+  }, [reveal, wrong])
   return (
-    <View className="gap-2">
+    <View ref={frame} className="gap-2">
       <View>
         <Text variant="strong">{label}</Text>
         {hint ? (

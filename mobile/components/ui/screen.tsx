@@ -1,11 +1,20 @@
 import { Wordmark } from '@/components/brand/wordmark'
 import { router } from 'expo-router'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import { createContext, use, type Context, type ReactNode } from 'react'
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type Context,
+  type ReactNode,
+} from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './button'
 import { cn } from './cn'
+import { Reveal } from './reveal'
 import { Text } from './text'
 
 /** What a layout puts on each of its screens: `action` at the top right, `dock` at the foot. */
@@ -22,6 +31,8 @@ type ScreenProps = {
   footer?: ReactNode
   hideDock?: boolean
   wide?: boolean
+  /** When this changes, the screen returns to its top. */
+  scrollKey?: unknown
   children: ReactNode
 }
 
@@ -33,11 +44,25 @@ export function Screen({
   footer,
   hideDock,
   wide,
+  scrollKey,
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
   const extras = use(ScreenExtras)
   const column = cn('w-full self-center px-4', wide ? 'max-w-6xl' : 'max-w-2xl')
+  const scroller = useRef<ScrollView>(null)
+  const content = useRef<View>(null)
+  const revealing = useRef(false)
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scrollKey])
+  // Of several errors that appear together, the first asks first.
+  const reveal = useCallback((view: View) => {
+    if (revealing.current || !content.current) return
+    revealing.current = true
+    queueMicrotask(() => (revealing.current = false))
+    view.measureLayout(content.current, (_, y) =>
+      scroller.current?.scrollTo({ y: y - 16, animated: false })
+    )
+  }, [])
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
@@ -67,14 +92,17 @@ export function Screen({
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName={cn(column, 'grow gap-5 pb-8 pt-1')}>
-          {title ? (
-            <View className="gap-2">
-              <Text variant="title">{title}</Text>
-              {subtitle ? <Text color="muted-foreground">{subtitle}</Text> : null}
-            </View>
-          ) : null}
-          {children}
+          ref={scroller}
+          contentContainerClassName="grow">
+          <View ref={content} className={cn(column, 'grow gap-5 pb-8 pt-1')}>
+            {title ? (
+              <View className="gap-2">
+                <Text variant="title">{title}</Text>
+                {subtitle ? <Text color="muted-foreground">{subtitle}</Text> : null}
+              </View>
+            ) : null}
+            <Reveal value={reveal}>{children}</Reveal>
+          </View>
         </ScrollView>
         {footer ? (
           <View className="border-t border-border bg-card">
