@@ -2,6 +2,7 @@ import type { BackendAdapters } from '@/lib/ports'
 import type { KeyValueStore } from '@/lib/ports/device'
 import { createAlertsApi } from './alerts'
 import { createAssistantApi } from './assistant'
+import { createClientApi } from './client'
 import { createDrugNameSource } from './drugs'
 import { createMailGateway } from './mail'
 import { createTransport } from './transport'
@@ -14,6 +15,7 @@ export function backendAdapters(serverUrl: string, secrets: KeyValueStore): Back
         transport,
         alerts: createAlertsApi(transport),
         assistant: createAssistantApi(transport),
+        client: createClientApi(transport),
         drugs: createDrugNameSource(transport),
         mail: createMailGateway(transport),
       }

@@ -2,6 +2,7 @@ import type { SentKind } from '@/db/schema/core'
 import type { AlertsApi } from './alerts'
 import type { AssistantApi } from './assistant'
 import type { CaregiverAdapters } from './caregiver'
+import type { ClientApi } from './client'
 import type { DeviceAdapters } from './device'
 import type { DrugNameSource } from './drugs'
 import type { MailAdapters, MailGateway } from './mail'
@@ -32,6 +33,7 @@ export type Api = {
   transport: Transport
   alerts: AlertsApi
   assistant: AssistantApi
+  client: ClientApi
   drugs: DrugNameSource
   mail: MailGateway
 }

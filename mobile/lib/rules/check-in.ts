@@ -1,10 +1,18 @@
 import type { Concern } from '@/db/schema/check-ins'
 import type { Profile } from '@/db/schema/core'
+import { z } from 'zod'
+import { optionalText } from './typed-text'
 
 export type Scores = { pain: number; mood: number }
 
 export const MOOD_AVERAGE_DAYS = 3
 export const NOTE_LIMIT = 1000
+
+export const checkInForm = z.object({
+  pain: z.number().nullable().pipe(z.number('Please choose a number for your pain.')),
+  mood: z.number().nullable().pipe(z.number('Please choose your mood.')),
+  note: optionalText(NOTE_LIMIT),
+})
 
 /** `earlierMoods` are those of the three days before. */
 export function concernsOf(
