@@ -2,10 +2,15 @@ import { isCryForHelp } from './help'
 import { LONGEST_REQUEST, toWords } from './normalise'
 import { toRequest } from './request'
 import { readPhrased } from './routes'
+import { readUnphrased } from './routes/unphrased'
+import type { Weights } from './scorer'
+import { WEIGHTS } from './scorer/weights.generated'
 import type { Intent, WordsContext } from './types'
 
-export function understand(text: string, context: WordsContext): Intent {
+/** Help first, then the known phrasings, then the learned scorer with the given `weights`. */
+export function understand(text: string, context: WordsContext, weights: Weights = WEIGHTS): Intent {
   if (isCryForHelp(text, 'addressed')) return { route: 'help' }
   const request = toRequest(text, toWords(text.slice(0, LONGEST_REQUEST)), context)
-  return (text.length <= LONGEST_REQUEST && readPhrased(request)) || { route: 'chat' }
+  const phrased = text.length <= LONGEST_REQUEST ? readPhrased(request) : undefined
+  return phrased ?? readUnphrased(request, weights)
 }

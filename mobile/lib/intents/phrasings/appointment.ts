@@ -14,9 +14,9 @@ export const VAGUE_TIME = say(
   '[for | in | on | during] (this | next | the | the (coming | next | rest of the)) (week | weekend | month) | instead | later | soon | coming up'
 )
 export const BOOKED = say('<booked> | ^ (reschedule | rebook | postpone)')
-export const OWN_CALENDAR = say('<calendar> | appointments? | meetings? | remind | reminders?')
+export const OWN_CALENDAR = say('(my | the) [_] <calendar> | calendar | appointments? | meetings? | remind | reminders?')
 export const NOT_FOR_THE_CALENDAR = say(
-  '<elsewhere> | <word_game> | <weather> | <news> | table | room | car | train | bus | ride | seat | coffee $ | alarm'
+  '<elsewhere> | <word_game> | <weather> | <news> | table | room | car | train | bus | ride | seat | place to stay | journey | payment | transfer | delivery | coffee $ | alarm'
 )
 
 // These are matched after the day and time have been taken out. The first that fits wins.
@@ -24,7 +24,7 @@ export const APPOINTMENTS: AppointmentPhrasing[] = [
   {
     action: 'day',
     say: say(`[<tell> [about] | what is | how is | (run | take | talk) me through] my day [like | looking [like] | ahead] | (what | how) does (my | the) day look [like]
-      what is (the | my) plan [for the day] | what am i doing | what (do i have | have i got | do i need) to do | what is next`),
+      what is (the | my) plan [for the day] | what am i [supposed to be] doing | what (do i have | have i got | do i need) to do | what is next`),
   },
   {
     action: 'next',
@@ -65,7 +65,7 @@ export const APPOINTMENTS: AppointmentPhrasing[] = [
   {
     action: 'add',
     needs: ['when'],
-    say: say('remind me | (remember | do not (let me forget | forget)) to {title}'),
+    say: say('remind me | (remember | tell me | do not (let me forget | forget)) to {title}'),
   },
   {
     action: 'add',

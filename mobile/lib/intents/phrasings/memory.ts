@@ -42,8 +42,9 @@ export const MEMORIES: Phrasing<IntentOf<'memory'>['action']>[] = [
   },
   {
     action: 'remember',
-    say: say(`my [new] <relative> ((is | are | was) (called | named) | (lives | live | works | work) (in | at | near | as | next) | (<detail> | names) (is | are)) _ *
-      my <detail> (is | are) _ * | _ [_] is my (<relative> | name) | i have [got] _ <relative> (called | named) _ *
+    say: say(`[no] my [new | other] <relative> ((is | are | was) (called | named) | (lives | live | works | work) (in | at | near | as | next) | (<detail> | names) (is | are)) _ *
+      [no] ((she | he) is (called | named) | (her | his) name is) _ [_]
+      [no] my <detail> (is | are) _ * | _ [_] is my (<relative> | name) | i have [got] _ <relative> (called | named) _ *
       i (live (in | at | with) | was born | grew up in | am allergic to | used to (be a | be an | work)) _ * | i live alone | i am _ [_] years old
       i (keep | put | have put) (my | the) [_] <belonging> (in | on | under | behind | by) _ * | (my | the) [_] <belonging> (is | are) (in | on | under | behind | by) _ *`),
     unless: say(

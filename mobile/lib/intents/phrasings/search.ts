@@ -10,7 +10,7 @@ export const SEARCH = say(`
 `)
 
 export const NOT_A_SEARCH = say(
-  '<elsewhere> | <word_game> | <email> | <calendar> | my (credit | phone | balance)'
+  '<elsewhere> | <word_game> | <email> | <calendar> | my (credit | phone | balance) | ingredients | cook'
 )
 export const WEATHER = say(
   '<weather> | temperature | degrees | cold | hot | warm | chilly | freezing | wind | coat | jacket | sweater | shorts | sunscreen | outside'

@@ -1,0 +1,34 @@
+import { asGiven, toLine } from '../normalise'
+import * as cue from '../phrasings/cues'
+import type { Request } from '../request'
+import { scoreRoute, type Weights } from '../scorer'
+import { featuresOf } from '../scorer/features'
+import { matchBySound } from '../sounds-like'
+import type { Intent } from '../types'
+import { searchFor } from './search'
+
+/** The intent of a request that fits no phrasing. It may look something up, but never writes. */
+export function readUnphrased(request: Request, weights: Weights): Intent {
+  const { text, words, when, context } = request
+  const asks = (request.isQuestion || cue.ASKING.isIn(words)) && !cue.CHANGING.isIn(words)
+  const medicine = matchBySound(toLine(words), context.medicines).find(({ exact }) => exact)?.name
+  // Talk of the person's own medicines stays on the device.
+  switch (scoreRoute(featuresOf(request), weights) ?? (medicine ? 'medicine' : 'chat')) {
+    case 'medicine':
+      return { route: 'medicine', action: cue.SEEKING_ADVICE.isIn(words) ? 'advice' : 'unclear', medicine }
+    case 'appointment':
+      return { route: 'appointment', action: asks ? 'list' : 'unclear', when }
+    case 'email':
+      return { route: 'email', action: asks ? 'check' : 'unclear' }
+    case 'memory':
+      return asks
+        ? { route: 'memory', action: 'recall', content: asGiven(text, words) }
+        : { route: 'memory', action: 'unclear' }
+    case 'checkin':
+      return { route: 'checkin', action: asks ? 'trend' : 'unclear' }
+    case 'search':
+      return searchFor(words)
+    case 'chat':
+      return { route: 'chat' }
+  }
+}
