@@ -8,7 +8,11 @@ import { WEIGHTS } from './scorer/weights.generated'
 import type { Intent, WordsContext } from './types'
 
 /** Help first, then the known phrasings, then the learned scorer with the given `weights`. */
-export function understand(text: string, context: WordsContext, weights: Weights = WEIGHTS): Intent {
+export function understand(
+  text: string,
+  context: WordsContext,
+  weights: Weights = WEIGHTS
+): Intent {
   if (isCryForHelp(text, 'addressed')) return { route: 'help' }
   const request = toRequest(text, toWords(text.slice(0, LONGEST_REQUEST)), context)
   const phrased = text.length <= LONGEST_REQUEST ? readPhrased(request) : undefined

@@ -1,4 +1,4 @@
-import { LONGEST_REQUEST, toWords } from './normalise'
+import { LONGEST_REQUEST, toLine, toWords, type Word } from './normalise'
 
 export type SoundMatch = { name: string; exact: boolean }
 
@@ -7,26 +7,41 @@ export type SoundMatch = { name: string; exact: boolean }
  * alike ("met foreman") or was said in part, which must be confirmed before it is acted on.
  */
 export function matchBySound(heard: string, names: readonly string[]): SoundMatch[] {
-  let rest = ` ${plain(heard.slice(0, LONGEST_REQUEST)).join(' ')} `
-  const exact: string[] = []
-  // The longest name takes its words first, so "insulin glargine" is not also "insulin".
-  for (const name of [...new Set(names)].sort((a, b) => b.length - a.length)) {
-    const spelled = new RegExp(` ${plain(name).join(' ').replace(/\./g, '\\.')}s? `)
-    const twin = exact.some((other) => plain(other).join() === plain(name).join())
-    if (!plain(name).length || !(twin || spelled.test(rest))) continue
-    exact.push(name)
-    rest = rest.replace(spelled, ' and ')
-  }
-  const runs = runsOf(rest.trim().split(' '))
+  const { spelled, rest } = findSpelled(toWords(heard.slice(0, LONGEST_REQUEST)), names)
+  const runs = runsOf(rest)
   const alike = [...new Set(names)]
-    .filter((name) => !exact.includes(name))
+    .filter((name) => !spelled.includes(name))
     .map((name) => ({ name, distance: closest(runs, name) }))
     .filter(({ distance }) => distance <= FURTHEST)
     .sort((a, b) => a.distance - b.distance)
   return [
-    ...exact.map((name) => ({ name, exact: true })),
+    ...spelled.map((name) => ({ name, exact: true })),
     ...alike.map(({ name }) => ({ name, exact: false })),
   ]
+}
+
+/** The names that are in the words letter for letter, and the words that are left. */
+export function findSpelled(
+  words: Word[],
+  names: readonly string[]
+): { spelled: string[]; rest: string[] } {
+  let rest = ` ${toLine(words)}`
+  const found = new Set<string>()
+  const spelled = [...new Set(names)]
+    // The longest name takes its words first, so "insulin glargine" is not also "insulin".
+    .sort((a, b) => b.length - a.length)
+    .filter((name) => {
+      const singular = plain(name)
+        .join(' ')
+        .replace(/(...)s$/, '$1')
+      const form = [` ${singular} `, ` ${singular}s `].find((each) => rest.includes(each))
+      if (form) {
+        found.add(singular)
+        rest = rest.replace(form, ' and ')
+      }
+      return found.has(singular)
+    })
+  return { spelled, rest: rest.trim().split(' ') }
 }
 
 const LONGEST_RUN = 5

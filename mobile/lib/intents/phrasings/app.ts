@@ -15,7 +15,6 @@ export const SCREENS: Phrasing<string>[] = Object.entries({
     '[care] coordinators? | co ordinators? | [emergency] contacts | caregivers | carers',
   '/phrases': 'phrases | commands | what can i say',
   '/protection': 'protection | am i protected',
-  '/caregiver': 'caregiver [alerts | view | sign in]',
 }).map(([path, name]) => ({
   action: path,
   say: say(`<open> [the | my] (${name}) [screen | page | tab | list]

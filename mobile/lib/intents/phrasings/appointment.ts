@@ -14,7 +14,9 @@ export const VAGUE_TIME = say(
   '[for | in | on | during] (this | next | the | the (coming | next | rest of the)) (week | weekend | month) | instead | later | soon | coming up'
 )
 export const BOOKED = say('<booked> | ^ (reschedule | rebook | postpone)')
-export const OWN_CALENDAR = say('(my | the) [_] <calendar> | calendar | appointments? | meetings? | remind | reminders?')
+export const OWN_CALENDAR = say(
+  '(my | the) [_] <calendar> | calendar | appointments? | meetings? | remind | reminders?'
+)
 export const NOT_FOR_THE_CALENDAR = say(
   '<elsewhere> | <word_game> | <weather> | <news> | table | room | car | train | bus | ride | seat | place to stay | journey | payment | transfer | delivery | coffee $ | alarm'
 )

@@ -1,9 +1,9 @@
-import { asGiven, toLine } from '../normalise'
+import { asGiven } from '../normalise'
 import * as cue from '../phrasings/cues'
 import type { Request } from '../request'
 import { scoreRoute, type Weights } from '../scorer'
 import { featuresOf } from '../scorer/features'
-import { matchBySound } from '../sounds-like'
+import { findSpelled } from '../sounds-like'
 import type { Intent } from '../types'
 import { searchFor } from './search'
 
@@ -11,11 +11,15 @@ import { searchFor } from './search'
 export function readUnphrased(request: Request, weights: Weights): Intent {
   const { text, words, when, context } = request
   const asks = (request.isQuestion || cue.ASKING.isIn(words)) && !cue.CHANGING.isIn(words)
-  const medicine = matchBySound(toLine(words), context.medicines).find(({ exact }) => exact)?.name
+  const [medicine] = findSpelled(words, context.medicines).spelled
   // Talk of the person's own medicines stays on the device.
   switch (scoreRoute(featuresOf(request), weights) ?? (medicine ? 'medicine' : 'chat')) {
     case 'medicine':
-      return { route: 'medicine', action: cue.SEEKING_ADVICE.isIn(words) ? 'advice' : 'unclear', medicine }
+      return {
+        route: 'medicine',
+        action: cue.SEEKING_ADVICE.isIn(words) ? 'advice' : 'unclear',
+        medicine,
+      }
     case 'appointment':
       return { route: 'appointment', action: asks ? 'list' : 'unclear', when }
     case 'email':

@@ -19,7 +19,12 @@ export function featuresOf({ words, rest, when }: Request): Features {
     [1, ['bias', `said ${Boolean(when.date)} ${Boolean(when.time)}`]],
     [1, words.map((word) => stem(word.text))],
     [0.7, pairsOf(['^', ...stems, '$'])],
-    [0.7, pairsOf(['^', ...stems.map((word) => TOPIC_OF.get(word) ?? word), '$']).filter((pair) => pair.includes('@'))],
+    [
+      0.7,
+      pairsOf(['^', ...stems.map((word) => TOPIC_OF.get(word) ?? word), '$']).filter((pair) =>
+        pair.includes('@')
+      ),
+    ],
     [3, topics],
     [1, frames.flatMap((frame) => [...topics, ...frames].map((topic) => `${frame} with ${topic}`))],
     [0.3, stems.flatMap(lettersOf)],
@@ -48,7 +53,10 @@ function pairsOf(words: string[]): string[] {
 // Runs of letters let a misheard or misspelled word count for something.
 function lettersOf(word: string): string[] {
   const marked = `<${word}>`
-  return Array.from({ length: Math.max(0, marked.length - 3) }, (_, at) => `~${marked.slice(at, at + 4)}`)
+  return Array.from(
+    { length: Math.max(0, marked.length - 3) },
+    (_, at) => `~${marked.slice(at, at + 4)}`
+  )
 }
 
 // FNV-1a.

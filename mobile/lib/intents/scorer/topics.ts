@@ -35,7 +35,8 @@ export const TOPICS: Record<string, string> = {
   adding: 'add put set create mark save insert enter block pencil arrange',
   removing: 'delete remove cancel cancelled erase clear wipe rid scrap drop reschedule postpone',
   email: 'email mail inbox mailbox unread outlook hotmail sender attachment spam',
-  writing: 'reply replied replies respond response compose draft dictate forward write wrote send sent message',
+  writing:
+    'reply replied replies respond response compose draft dictate forward write wrote send sent message',
   medicine: `pill tablet medicine dose dosage capsule prescription drug inhaler painkiller antibiotic
     insulin aspirin paracetamol ibuprofen tylenol warfarin statin metformin lisinopril refill ointment`,
   feeling: 'pain mood ache sore hurt',
@@ -81,13 +82,17 @@ export const TURNS_OF_PHRASE: [topic: string, said: Template][] = Object.entries
     (any | what | _) shows | showing at | worth (doing | seeing)`,
   news: `(what | anything | something) [has] happened | top (story | stories) | (york | the | financial | la) times | (washington | huffington) post
     what is new (in | with | on) | exchange rate | (share | stock) price | updates? (on | about)`,
-  weather: 'high and low | (high | low) (for | today | tomorrow | tonight) | (is it | will it) (going to be | be) | temperature (in | for | outside | today | tomorrow | $) | how (hot | cold | warm)',
-  email: '(new | any | unread | my) messages | (got | get | been) in touch | (heard | hear) (back | from)',
+  weather:
+    'high and low | (high | low) (for | today | tomorrow | tonight) | (is it | will it) (going to be | be) | temperature (in | for | outside | today | tomorrow | $) | how (hot | cold | warm)',
+  email:
+    '(new | any | unread | my) messages | (got | get | been) in touch | (heard | hear) (back | from)',
   writing: '^ tell _ (that | i)',
   ownName: `my [_] (name | nickname | username) | names? * (for | about | with | call | address) me | (refer | referring) to me | (call | calling | address | reference) me (_ $ | as | by | something | $)
     know me (by | as) | i [prefer to] go by | (am i | i am | i be | to be) (called | known | named | referred | addressed) | who (am i | i am) $ | i (have | got) a name`,
   you: '(your | ais | its) [_] name | (call | address | refer to | named | made | created) you | (are | were) you | (speaking | talking) (to | with)',
-  language: 'in (spanish | french | german | italian | chinese | japanese | russian) | how (do | does | would | to) [_] [_] say | slang',
-  indoors: 'in (here | the house) | (turn | switch | power) [it] (on | off | up | down) | (set | make | raise | lower | change) the temperature',
+  language:
+    'in (spanish | french | german | italian | chinese | japanese | russian) | how (do | does | would | to) [_] [_] say | slang',
+  indoors:
+    'in (here | the house) | (turn | switch | power) [it] (on | off | up | down) | (set | make | raise | lower | change) the temperature',
   soon: '(this | next | the) (week | weekend | month) | right now',
 }).map(([topic, said]) => [topic, template(said)])
