@@ -3,7 +3,9 @@ import { findProfile } from '@/db/profiles'
 import { insertSentEntry } from '@/db/sent-log'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Care } from './care/context'
+import { finishWipe } from './care/records/wipe'
 import { loadSettings, type Settings } from './care/settings'
+import { SETUP_STEPS } from './care/setup'
 import { createConversation } from './conversation'
 import type { Conversation } from './conversation/types'
 import { createHeartbeat } from './heartbeat'
@@ -12,14 +14,20 @@ import { routines } from './routines'
 
 export type Services = { care: Care; conversation: Conversation }
 
-export type RuntimeState = { settings?: Settings; services?: Services; failure?: unknown }
+export type RuntimeState = {
+  settings?: Settings
+  services?: Services
+  failure?: unknown
+  /** The device was wiped, and the server has not heard yet. */
+  wipeUnfinished?: boolean
+}
 
 export type Runtime = {
   adapters: Adapters
   state: StoreApi<RuntimeState>
   /** Opens the client's records and starts the routines. The caregiver view never calls it. */
   open(): Promise<void>
-  /** Stops everything, runs `work`, and starts afresh: for wiping and restoring. */
+  /** Stops everything, runs `work`, and starts afresh. */
   restartAround(work: () => Promise<void>): Promise<void>
   /** Runs every routine once, for a background task. */
   catchUp(): Promise<void>
@@ -29,6 +37,18 @@ export function createRuntime(adapters: Adapters): Runtime {
   const state = createStore<RuntimeState>(() => ({}))
   let settings = readSettings()
   let running: Promise<Running | null> | null = null
+
+  let wipeRetry: ReturnType<typeof setTimeout> | undefined
+
+  // Not a routine, because a wiped device has none running.
+  async function clearServer(): Promise<void> {
+    const done = await finishWipe(adapters.secrets, adapters.connectBackend(() => undefined).client)
+    state.setState({ wipeUnfinished: !done })
+    clearTimeout(wipeRetry)
+    if (!done) wipeRetry = setTimeout(clearServer, WIPE_RETRY_MS)
+  }
+  void clearServer()
+  adapters.device.onOnline(clearServer)
 
   async function readSettings(): Promise<Settings> {
     const loaded = await loadSettings(adapters.preferences)
@@ -55,19 +75,24 @@ export function createRuntime(adapters: Adapters): Runtime {
       await (running ??= launch())
     },
     async restartAround(work) {
+      state.setState({ services: undefined })
       await (await running)?.stop()
       try {
         await work()
       } finally {
         settings = readSettings()
-        await (running = launch())
+        await Promise.all([(running = launch()), clearServer()])
       }
     },
     async catchUp() {
+      await clearServer()
+      if ((await settings).state.getState().role === 'caregiver') return
       await (await (running ??= launch()))?.beat()
     },
   }
 }
+
+const WIPE_RETRY_MS = 30_000
 
 type Running = { services: Services; beat(): Promise<void>; stop(): Promise<void> }
 
@@ -83,7 +108,10 @@ async function startServices(adapters: Adapters, settings: Settings): Promise<Ru
   const heartbeat = createHeartbeat(care, conversation, routines)
 
   async function startOnceSetUp(): Promise<void> {
-    if ((await findProfile(db))?.setupFinishedAt) heartbeat.start()
+    if (!(await findProfile(db))?.setupFinishedAt) return
+    heartbeat.start()
+    // The caregiver view cannot read the profile, and must not take over a client's device.
+    await settings.update({ role: 'client', setupStep: SETUP_STEPS })
   }
   const stopWaiting = db.onChange((tables) => tables.has('profiles') && void startOnceSetUp())
   await startOnceSetUp()

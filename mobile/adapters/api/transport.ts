@@ -15,6 +15,7 @@ export function createTransport(
   onSend: (kind: SentKind) => void
 ): Transport {
   const url = (path: string): string => serverUrl.replace(/\/+$/, '') + path
+  let retired = false
   let turn: Promise<unknown> = Promise.resolve()
 
   // Callers take turns, so that requests that start together share one registration.
@@ -23,6 +24,7 @@ export function createTransport(
       const stored = await secrets.get(CREDENTIAL_KEY)
       const known = stored ? deviceCredential.parse(JSON.parse(stored)) : null
       if (known && known.token !== rejectedToken) return known
+      if (retired) throw new BackendError('aborted')
       const fresh = await json({
         sends: 'housekeeping',
         method: 'POST',
@@ -67,5 +69,11 @@ export function createTransport(
     yield* await authorised(request, (token) => exchangeLines(url(request.path), request, token))
   }
 
-  return { json, lines, url, clientId: async () => (await credential()).clientId }
+  return {
+    json,
+    lines,
+    url,
+    retire: () => void (retired = true),
+    clientId: async () => (await credential()).clientId,
+  }
 }

@@ -14,21 +14,25 @@ export function TrendCharts({
   points,
   today,
   region,
+  onlyDays,
 }: {
   points: TrendPoint[]
   today: LocalDate
   region: Region
+  onlyDays?: number
 }): ReactNode {
-  const [days, setDays] = useState(7)
+  const [days, setDays] = useState(onlyDays ?? 7)
   return (
     <View className="gap-4">
-      <ChoiceField
-        compact
-        label="Show the last"
-        choices={PERIODS}
-        value={days}
-        onChange={setDays}
-      />
+      {!onlyDays && (
+        <ChoiceField
+          compact
+          label="Show the last"
+          choices={PERIODS}
+          value={days}
+          onChange={setDays}
+        />
+      )}
       <View className="flex-row flex-wrap gap-4">
         <TrendChart measure="pain" period={{ today, days }} {...{ points, region }} />
         <TrendChart measure="mood" period={{ today, days }} {...{ points, region }} />

@@ -1,5 +1,6 @@
 import { Mark } from '@/components/brand/mark'
 import { RestoreButton } from '@/components/records/restore-button'
+import { WipeNotice } from '@/components/records/wipe-notice'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Icon } from '@/components/ui/icon'
@@ -28,10 +29,11 @@ export function Welcome(): ReactNode {
           />
         </>
       }>
+      <WipeNotice />
       <View className="items-center gap-3 py-2">
         <Mark size={104} />
         <Text variant="title" className="text-center">
-          A kind voice for every day.
+          {'A kind voice\nfor every day.'}
         </Text>
         <Text color="muted-foreground" className="text-center">
           I remind you of medicines and appointments, ask how you are, and tell someone you trust

@@ -9,6 +9,8 @@ export interface Transport {
   /** Registers the device on first use, and again if the server has forgotten it. */
   clientId(): Promise<string>
   url(path: string): string
+  /** From now on it never registers, so a request that outlives a wipe leaves nothing behind. */
+  retire(): void
 }
 
 export type BackendRequest<T> = {
