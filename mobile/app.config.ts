@@ -19,6 +19,8 @@ export default function appConfig(): ExpoConfig {
     android: {
       package: variant.id,
       allowBackup: false,
+      // Android gives a caregiver no push token without it.
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: asset('images/adaptive-icon.png'), backgroundColor: PAPER },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
     },

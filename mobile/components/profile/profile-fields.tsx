@@ -17,37 +17,45 @@ export function useProfileForm(): UseFormReturn<Fields, unknown, ProfileDetails>
   return useForm({ resolver, defaultValues: profileFields(use(ProfileContext)) })
 }
 
-export function ProfileFields({
-  control,
-}: {
+type ProfileFieldsProps = {
   control: Control<Fields, unknown, ProfileDetails>
-}): ReactNode {
+  onEdit?(name: keyof Fields): unknown
+  onLeave?(name: keyof Fields): unknown
+}
+
+export function ProfileFields(props: ProfileFieldsProps): ReactNode {
+  return (Object.keys(FIELDS) as (keyof Fields)[]).map((name) => (
+    <ProfileField key={name} name={name} {...props} />
+  ))
+}
+
+const FIELDS = {
+  name: { label: 'Your name', autoComplete: 'name', autoCapitalize: 'words' },
+  preferredName: {
+    label: 'What shall I call you?',
+    hint: 'Optional. Otherwise, your first name.',
+    autoCapitalize: 'words',
+  },
+  birthYear: { label: 'Year of birth', hint: 'Optional.', inputMode: 'numeric' },
+  town: { label: 'Your town', hint: 'Optional, for the weather.', autoCapitalize: 'words' },
+} as const
+
+function ProfileField({
+  name,
+  control,
+  onEdit,
+  onLeave,
+}: ProfileFieldsProps & { name: keyof Fields }): ReactNode {
+  const field = useField(control, name)
   return (
-    <>
-      <TextField
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        {...useField(control, 'name')}
-      />
-      <TextField
-        label="What shall I call you?"
-        hint="Optional. Otherwise, your first name."
-        autoCapitalize="words"
-        {...useField(control, 'preferredName')}
-      />
-      <TextField
-        label="Year of birth"
-        hint="Optional."
-        inputMode="numeric"
-        {...useField(control, 'birthYear')}
-      />
-      <TextField
-        label="Your town"
-        hint="Optional, for the weather."
-        autoCapitalize="words"
-        {...useField(control, 'town')}
-      />
-    </>
+    <TextField
+      {...FIELDS[name]}
+      {...field}
+      onBlur={() => onLeave?.(name)}
+      onChange={(text) => {
+        field.onChange(text)
+        onEdit?.(name)
+      }}
+    />
   )
 }
