@@ -18,7 +18,7 @@ import { perCare, type Care } from '../context'
 export async function readRegimen(care: Care): Promise<Regimen> {
   const cache = cacheOf(care)
   const { held } = cache
-  if (held && !catchUp(held, held.setupFinishedAt, care.now(), care.region().zone)) return held
+  if (held && isCurrent(care, held)) return held
   // Transactions take turns, so any later write clears this only after it has been set.
   return (cache.held = await care.db.atomically((tx) => settleRegimen(care, tx)))
 }
@@ -43,7 +43,7 @@ export async function writeRevision(care: Care, tx: Queries, revision: Revision)
   )
 }
 
-type Stored = Regimen & { setupFinishedAt: Date | null }
+type Stored = Regimen & { setupFinishedAt: Date | null; readAt: Date }
 
 const SOURCES = ['medicines', 'dose_events', 'profiles']
 
@@ -55,10 +55,17 @@ const cacheOf = perCare((care) => {
   return cache
 })
 
+// A clock that has been put back needs older doses than were read.
+function isCurrent(care: Care, held: Stored): boolean {
+  const now = care.now()
+  return held.readAt <= now && !catchUp(held, held.setupFinishedAt, now, care.region().zone)
+}
+
 async function readStored(tx: Queries, now: Date): Promise<Stored> {
   return {
     medicines: await listMedicines(tx),
     doses: await listRecentDoseEvents(tx, after(now, -COMPLIANCE_MS)),
     setupFinishedAt: (await findProfile(tx))?.setupFinishedAt ?? null,
+    readAt: now,
   }
 }

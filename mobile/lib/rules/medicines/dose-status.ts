@@ -61,9 +61,14 @@ export function withAnswer<D extends Dose>(dose: D, answer: DoseAnswer, now: Dat
   return { ...dose, status, respondedAt: now }
 }
 
-/** Taken ÷ (taken + skipped + missed) over the last 7 days, in percent. Null with none to count. */
-export function compliance(doses: Dose[], medicineId: string, now: Date): number | null {
-  const from = after(now, -COMPLIANCE_MS)
+/** Taken ÷ (taken + skipped + missed), in percent. Null with none to count. */
+export function compliance(
+  doses: Dose[],
+  medicineId: string,
+  now: Date,
+  periodMs: number = COMPLIANCE_MS
+): number | null {
+  const from = after(now, -periodMs)
   const counted = doses.filter(
     (dose) =>
       dose.medicineId === medicineId && !dose.asNeeded && !isOpen(dose) && dose.scheduledAt > from

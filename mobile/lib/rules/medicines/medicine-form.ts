@@ -35,9 +35,9 @@ export function medicineForm(): z.ZodType<MedicineDetails, MedicineFields> {
       startDate: date('Please choose the first day.'),
       endDate: blankOr(date('Please choose the last day, or leave it empty.')),
       notes: optionalText(500),
-      pillCount: blankOr(amount(0, 9999, 'Please type how many are left, such as 28.')),
+      pillCount: blankOr(amount(PILLS, [0, 9999], 'Please type how many are left, such as 28.')),
       pillsPerDose: blankOr(
-        amount(0.1, 200, 'Please type how many make a dose, such as 1 or 1/2.')
+        amount(PILLS, [0.1, 200], 'Please type how many make a dose, such as 1 or 1/2.')
       ),
     })
     .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
@@ -76,6 +76,8 @@ export function medicineFields(medicine: Medicine | null, today: LocalDate): Med
   }
 }
 
+const PILLS = 'pill|tablet|tab|capsule|cap'
+
 function whenFields(): z.ZodType<Schedule & { times: string[] }> {
   const times = z
     .array(z.string())
@@ -100,15 +102,17 @@ function whenFields(): z.ZodType<Schedule & { times: string[] }> {
     z.object({
       kind: z.literal('interval'),
       times,
-      everyDays: wholeAmount(2, 365, 'Please type a number of days from 2 to 365.'),
+      everyDays: wholeAmount('day', [2, 365], 'Please type a number of days from 2 to 365.'),
     }),
     z.object({
       kind: z.literal('as-needed'),
       times: z.unknown().transform((): string[] => []),
       minGapHours: blankOr(
-        amount(0.05, 168, 'Please type a number of hours up to 168, such as 4.')
+        amount('hour|hr|h', [0.05, 168], 'Please type a number of hours up to 168, such as 4.')
       ),
-      dailyMax: blankOr(wholeAmount(1, 48, 'Please type a number of doses from 1 to 48.')),
+      dailyMax: blankOr(
+        wholeAmount('dose|time', [1, 48], 'Please type a number of doses from 1 to 48.')
+      ),
     }),
   ])
 }
@@ -126,21 +130,23 @@ function blankOr<T>(filled: z.ZodType<T, string>): z.ZodType<T | null, string> {
     .pipe(filled.nullable())
 }
 
-function amount(least: number, most: number, message: string): z.ZodType<number, string> {
+type Range = [least: number, most: number]
+
+function amount(unit: string, [least, most]: Range, message: string): z.ZodType<number, string> {
   return z
     .string()
-    .transform(readAmount)
+    .transform((typed) => readAmount(typed, unit))
     .pipe(z.number(message).min(least, message).max(most, message))
 }
 
-function wholeAmount(least: number, most: number, message: string): z.ZodType<number, string> {
-  return amount(least, most, message).refine(Number.isInteger, message)
+function wholeAmount(unit: string, range: Range, message: string): z.ZodType<number, string> {
+  return amount(unit, range, message).refine(Number.isInteger, message)
 }
 
-// "28", "28 tablets", "1,000", "0,5", "1/2" and "1½". Another unit, as in "2 weeks", is refused.
-function readAmount(typed: string): number {
+// "28 tablets", "1,000", "0,5", "1/2" and "1½". Any other unit is refused: 72 hours is not 72 days.
+function readAmount(typed: string, unit: string): number {
   const text = typed
-    .replace(/(pill|tab|tablet|cap|capsule|dose|day|hour|hr|h)s?\.?\s*$/i, '')
+    .replace(new RegExp(`(${unit})s?\\.?\\s*$`, 'i'), '')
     .replace('½', ' 1/2')
     .replace(/([1-9]),(\d{3})/, '$1$2')
     .replace(',', '.')

@@ -73,18 +73,12 @@ function withoutTwins(wishes: DatedWish[]): DatedWish[] {
   return wishes.filter(({ notification: { id } }) => !seen.has(id) && seen.add(id))
 }
 
-// When some are left out, the last before the gap asks for the app, and so does the last of all.
+// The ranks put every first reminder that is left out after the last one kept.
 function fit(ranked: DatedWish[], room: number): PlannedNotification[] {
-  const kept = ranked.slice(0, room)
-  if (ranked.length <= room) return kept.map((wish) => wish.notification)
-  const gapAt = ranked.slice(room).reduce((at, wish) => Math.min(at, timeOf(wish)), Infinity)
-  const latestFirst = kept
-    .filter((wish) => wish.notification.kind !== 'alarm')
-    .sort((a, b) => timeOf(b) - timeOf(a))
-  const asking = [latestFirst[0], latestFirst.find((wish) => timeOf(wish) <= gapAt)]
-  return kept.map((wish) =>
-    asking.includes(wish)
-      ? { ...wish.notification, body: `${wish.notification.body} ${PLEASE_OPEN}` }
-      : wish.notification
+  const kept = ranked.slice(0, room).map((wish) => wish.notification)
+  if (ranked.length <= room) return kept
+  const [last] = [...kept].sort((a, b) => b.trigger.at - a.trigger.at)
+  return kept.map((each) =>
+    each === last ? { ...each, body: `${each.body} ${PLEASE_OPEN}` } : each
   )
 }

@@ -22,6 +22,13 @@ export type DatedWish = {
 
 export function doseWishes(regimen: Regimen, now: Date, region: Region): Wishes {
   const doses = dosesAhead(regimen, region.zone)
+  const clocks = new Map<LocalTime, string>()
+  // Intl is slow, and a few times serve hundreds of reminders.
+  function words(time: LocalTime, again: boolean): Words {
+    const clock = clocks.get(time) ?? formatTime(time, region)
+    clocks.set(time, clock)
+    return doseWords(clock, again)
+  }
   const instants = new Set(doses.map((dose) => +dose.scheduledAt))
   const openEnded = regimen.medicines.filter(
     ({ active, endDate, schedule }) => active && !endDate && schedule.kind !== 'interval'
@@ -34,12 +41,12 @@ export function doseWishes(regimen: Regimen, now: Date, region: Region): Wishes 
         openEnded.some((medicine) => timesOn(medicine, date).includes(time)),
       now,
       region.zone
-    ).map((trigger) => repeat(doseWords(time, false, region), trigger))
+    ).map((trigger) => repeat(words(time, false), trigger))
   )
   const dated = doses.flatMap((dose, position) => {
     const [first, ...repeats] = reminderTimes(dose)
     const reminder = (at: Date, again: boolean): DatedWish['notification'] =>
-      once(`dose:${+dose.scheduledAt}:${+at}`, doseWords(dose.time, again, region), at)
+      once(`dose:${+dose.scheduledAt}:${+at}`, words(dose.time, again), at)
     // Later repeats could never win a place, so they are not worth working out.
     const wanted = position < regimen.doses.length + MOST_PENDING ? repeats : []
     return [
@@ -114,11 +121,11 @@ function dosesAhead({ medicines, doses }: Regimen, zone: string): Dose[] {
   )
 }
 
-function doseWords(time: LocalTime, again: boolean, region: Region): Words {
+function doseWords(clock: string, again: boolean): Words {
   return {
     kind: 'dose',
     title: again ? 'Your medicine is not confirmed yet' : 'Time for your medicine',
-    body: `Tap to see what is due at ${formatTime(time, region)}.`,
+    body: `Tap to see what is due at ${clock}.`,
   }
 }
 
