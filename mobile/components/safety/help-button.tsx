@@ -1,5 +1,19 @@
+import { Button } from '@/components/ui/button'
+import { askForHelp } from '@/lib/care/alerts/help'
+import { useCare } from '@/lib/hooks/use-services'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import type { ReactNode } from 'react'
 
 export function HelpButton(): ReactNode {
-  return null
+  const care = useCare()
+  return (
+    <Button
+      variant="destructive"
+      size="bar"
+      icon={LifeBuoy}
+      label="Help"
+      className="px-4"
+      onPress={() => askForHelp(care)}
+    />
+  )
 }

@@ -3,6 +3,7 @@ import type { CoordinatorDetails } from '@/lib/rules/alerts/coordinator-form'
 import { MAX_COORDINATORS } from '@clementine/contract/coordinators'
 import type { Care } from '../context'
 import { raiseAlert } from './raise'
+import { shareCoordinators } from './sharing'
 
 /** Saves on the device, so it works offline. The routines pass it on to the server. */
 export function saveCoordinator(
@@ -25,6 +26,18 @@ export function saveCoordinator(
 
 export async function sendTestAlert(care: Care, coordinatorId: string): Promise<void> {
   await care.db.atomically((tx) => raiseAlert(care, tx, { kind: 'test', coordinatorId }))
+}
+
+/** They can no longer sign in to see this client. Texts go on. */
+export function endLink(care: Care, id: string): Promise<void> {
+  return updateCoordinator(care.db, id, { linkedAccountId: null, linkEnded: true })
+}
+
+/** Needs the server, and rejects without it. */
+export async function allowLink(care: Care, id: string): Promise<void> {
+  await shareCoordinators(care)
+  const { coordinators } = await care.api.alerts.setLink(id, true)
+  await updateCoordinator(care.db, id, coordinators.find((link) => link.id === id) ?? UNLINKED)
 }
 
 const UNLINKED = { linkedAccountId: null, linkEnded: false }

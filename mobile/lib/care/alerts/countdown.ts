@@ -3,7 +3,7 @@ import { insertIncident, listIncidents } from '@/db/incidents'
 import type { Incident } from '@/db/schema/alerts'
 import { ARE_YOU_OK_MS, newIncident } from '@/lib/rules/alerts/incident'
 import { after, MINUTE } from '@/lib/rules/local-time'
-import { isUrgent, type AlertDetails } from '@clementine/contract/alerts'
+import type { AlertDetails } from '@clementine/contract/alerts'
 import type { Care } from '../context'
 import { overtake } from './urgency'
 
@@ -14,7 +14,7 @@ export async function askIfOk(
   details: AlertDetails,
   id: string = care.newId()
 ): Promise<Incident> {
-  const open = (await listIncidents(tx)).find((incident) => isSameEmergency(incident, care.now()))
+  const open = (await listIncidents(tx)).find((incident) => covers(incident, details, care.now()))
   return open ?? startCountdown(care, tx, id, details, ARE_YOU_OK_MS)
 }
 
@@ -34,6 +34,10 @@ export async function startCountdown(
 // As long as the server goes on repeating an unanswered alert.
 const SAME_EMERGENCY_MS = 15 * MINUTE
 
-function isSameEmergency({ kind, dismissed, happenedAt }: Incident, now: Date): boolean {
-  return isUrgent(kind) && !dismissed && Math.abs(+now - +happenedAt) < SAME_EMERGENCY_MS
+function covers(open: Incident, { kind }: AlertDetails, now: Date): boolean {
+  if (open.stage === 'countdown') return true
+  // A fall alert does not stand in for help, which goes to every coordinator.
+  const underWay = (open.kind === kind || open.kind === 'help') && open.stage !== 'dropped'
+  const recent = Math.abs(+now - +open.happenedAt) < SAME_EMERGENCY_MS
+  return underWay && recent && !open.dismissed
 }

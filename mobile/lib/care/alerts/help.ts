@@ -25,8 +25,13 @@ export function askForHelp(care: Care, id: string = care.newId()): Promise<Incid
   })
 }
 
+/** During an emergency, the client hears again where it stands. */
 export function reportOverheardCry(care: Care, id: string): Promise<Incident> {
-  return care.db.atomically((tx) => askIfOk(care, tx, { kind: 'help', unanswered: true }, id))
+  return care.db.atomically(async (tx) => {
+    const incident = await askIfOk(care, tx, { kind: 'help', unanswered: true }, id)
+    await changeIncident(tx, incident, { told: null })
+    return incident
+  })
 }
 
 /** The prompt has been spoken, so the five seconds begin. */
@@ -64,8 +69,10 @@ export function stopAlarm(care: Care): Promise<boolean> {
   })
 }
 
-export function setDismissed(care: Care, id: string, dismissed: boolean): Promise<void> {
-  return withIncident(care, id, (tx, incident) => changeIncident(tx, incident, { dismissed }))
+/** Takes notices off the screen or puts them back. The alerts themselves go on. */
+export async function setDismissed(care: Care, ids: string[], dismissed: boolean): Promise<void> {
+  for (const id of ids)
+    await withIncident(care, id, (tx, incident) => changeIncident(tx, incident, { dismissed }))
 }
 
 // Speech can fail without ever reporting that it has ended.

@@ -4,9 +4,10 @@ import { listCoordinators } from '@/db/coordinators'
 import { updateFallEvent } from '@/db/fall-events'
 import { findIncident, updateIncident } from '@/db/incidents'
 import type { Alert, Incident } from '@/db/schema/alerts'
-import { fallOutcome, recipientsOf } from '@/lib/rules/alerts/incident'
+import { failsAt, fallOutcome, isUndelivered, recipientsOf } from '@/lib/rules/alerts/incident'
 import { ALERT_NAMES } from '@/lib/rules/alerts/wording'
 import { capitalise } from '@/lib/rules/format'
+import { isUrgent } from '@clementine/contract/alerts'
 import type { Care } from '../context'
 
 /** Runs `work` on the incident as it is now, since a tap, a timer and a reply may all race for it. */
@@ -68,9 +69,20 @@ export async function queueIncident(
   return !failed
 }
 
-/** It stays in the outbox for a late notice. Only a test is not worth sending late. */
-export async function failIncident(tx: Queries, incident: Incident): Promise<void> {
-  const stage = incident.kind === 'test' && incident.stage === 'queued' ? 'dropped' : incident.stage
+/** After ten minutes. It stays in the outbox for a late notice, unless it is only a test. */
+export function failIfOverdue(care: Care, id: string): Promise<void> {
+  return withIncident(care, id, async (tx, incident) => {
+    const { kind, stage, failed } = incident
+    if (failed || !isUndelivered(incident) || care.now() < failsAt(incident)) return
+    await failIncident(tx, incident, kind === 'test' && stage === 'queued' ? 'dropped' : stage)
+  })
+}
+
+export async function failIncident(
+  tx: Queries,
+  incident: Incident,
+  stage: Incident['stage']
+): Promise<void> {
   await changeIncident(tx, incident, { failed: true, dismissed: false, stage })
   if (incident.stage === 'queued') await failAlerts(tx, incident.id)
 }
@@ -84,7 +96,8 @@ export async function clearIncident(tx: Queries, incident: Incident): Promise<vo
   await changeIncident(tx, incident, {
     allClear: mayHaveLeft ? 'owed' : 'given',
     stage: accepted ? 'accepted' : 'dropped',
-    dismissed: true,
+    // This closes the prompt. Another kind's notice stays, to say that it is being taken back.
+    dismissed: isUrgent(incident.kind),
   })
   if (incident.stage === 'queued') await failAlerts(tx, incident.id)
 }

@@ -4,8 +4,8 @@ import type { Incident } from '@/db/schema/alerts'
 import { askForHelp, cancelAlert, startCancelWindow } from '@/lib/care/alerts/help'
 import { perCare, type Care } from '@/lib/care/context'
 import { readAnswer } from '@/lib/intents/answers'
-import { ARE_YOU_OK_MS, isAskedFor, recipientsOf } from '@/lib/rules/alerts/incident'
-import { formatList } from '@/lib/rules/format'
+import { ARE_YOU_OK_MS, isAskedFor } from '@/lib/rules/alerts/incident'
+import { describeCountdown } from '@/lib/rules/alerts/wording'
 import type { Expectation, Reply } from '../types'
 
 /** Countdowns whose question was the reply to the client's own words, and needs no announcing. */
@@ -23,18 +23,10 @@ export async function replyByStarting(
 }
 
 export async function countdownQuestion(care: Care, incident: Incident): Promise<Reply> {
-  const names = recipientsOf(incident.details, await listCoordinators(care.db)).map(
-    ({ name }) => name
-  )
-  const plan = names.length > 0 ? `tell ${formatList(names)}` : 'sound the alarm'
+  const plan = describeCountdown(incident, await listCoordinators(care.db))
   const expect = expectAnswer(care, incident)
-  if (!isAskedFor(incident))
-    return { say: `Are you OK? If you don't answer, I'll ${plan}.`, expect }
-  return {
-    say: `I'm going to ${plan}. Say cancel to stop me.`,
-    expect,
-    afterSpoken: () => startCancelWindow(care, incident.id),
-  }
+  if (!isAskedFor(incident)) return { say: `Are you OK? ${plan}`, expect }
+  return { say: plan, expect, afterSpoken: () => startCancelWindow(care, incident.id) }
 }
 
 function expectAnswer(care: Care, incident: Incident): Expectation {

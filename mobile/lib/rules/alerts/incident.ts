@@ -72,8 +72,9 @@ export function isAskedFor({ details }: Incident): boolean {
   return details.kind === 'help' && !details.unanswered
 }
 
-export function failsAt(incident: Incident): Date {
-  return after(incident.dueAt, 10 * MINUTE)
+/** Ten minutes on. An alert that reached the server late still gets a minute to go. */
+export function failsAt({ dueAt, acceptedAt }: Incident): Date {
+  return new Date(Math.max(+after(dueAt, 10 * MINUTE), +after(acceptedAt ?? dueAt, MINUTE)))
 }
 
 export function mayNeedAlarm(incident: Incident): boolean {

@@ -1,0 +1,65 @@
+import { Button } from '@/components/ui/button'
+import { Text } from '@/components/ui/text'
+import { PromptVoice } from '@/components/voice/prompt-voice'
+import type { Incident } from '@/db/schema/alerts'
+import { askForHelp, cancelAlert } from '@/lib/care/alerts/help'
+import { useCoordinators } from '@/lib/hooks/use-coordinators'
+import { useNow } from '@/lib/hooks/use-now'
+import { useCare } from '@/lib/hooks/use-services'
+import { ARE_YOU_OK_MS, CANCEL_HELP_MS, isAskedFor } from '@/lib/rules/alerts/incident'
+import { describeCountdown } from '@/lib/rules/alerts/wording'
+import { formatCount } from '@/lib/rules/format'
+import { SECOND } from '@/lib/rules/local-time'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { EmergencyCall } from './call-buttons'
+
+export function Countdown({ title, incident }: { title: string; incident: Incident }): ReactNode {
+  const care = useCare()
+  const coordinators = useCoordinators().data
+  const asked = isAskedFor(incident)
+  return (
+    <>
+      <View className="items-center gap-3">
+        <Text role="heading" aria-level={1} variant="display" className="text-center">
+          {title}
+        </Text>
+        <SecondsLeft until={incident.dueAt} longestMs={asked ? CANCEL_HELP_MS : ARE_YOU_OK_MS} />
+        <Text className="text-center">
+          {coordinators ? describeCountdown(incident, coordinators) : ' '}
+        </Text>
+      </View>
+      <Button
+        variant={asked ? 'outline' : 'success'}
+        size="huge"
+        label={asked ? 'Cancel' : "I'm OK"}
+        onPress={() => cancelAlert(care, incident.id)}
+      />
+      <Button
+        variant="destructive"
+        size="answer"
+        label={asked ? 'Get help now' : 'I need help'}
+        className="mt-3"
+        onPress={() => askForHelp(care)}
+      />
+      <EmergencyCall />
+      <PromptVoice />
+    </>
+  )
+}
+
+function SecondsLeft({ until, longestMs }: { until: Date; longestMs: number }): ReactNode {
+  const leftMs = Math.max(0, Math.min(longestMs, +until - +useNow(250)))
+  const seconds = Math.ceil(leftMs / SECOND)
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${formatCount(seconds, 'second')} left`}
+      className="size-36 items-center justify-center rounded-full border-4 border-destructive bg-card">
+      <Text variant="countdown" color="destructive">
+        {seconds}
+      </Text>
+    </View>
+  )
+}
