@@ -1,0 +1,162 @@
+import { alertState, incidents } from '@/db/schema/alerts'
+import { alarmTimes } from '@/lib/care/alerts/alarm-times'
+import { comeBack, goAway } from '@/lib/care/alerts/away'
+import { reportFall } from '@/lib/care/alerts/falls'
+import { notePresence } from '@/lib/care/alerts/presence'
+import { answerDoses } from '@/lib/care/medicines/answer'
+import { readRegimen } from '@/lib/care/medicines/regimen'
+import { DAY, HOUR, MINUTE } from '@/lib/rules/local-time'
+import { startPhone, type Phone } from '@/test/helpers/alert-phone'
+import { addTestMedicine } from '@/test/helpers/medicines'
+import { describe, expect, test } from 'vitest'
+
+async function withDoses(...coordinators: Parameters<typeof startPhone>) {
+  const phone = await startPhone(...coordinators)
+  await addTestMedicine(phone.care, { times: ['08:00', '10:00', '12:00'] })
+  await phone.pass(0)
+  return phone
+}
+
+async function takeDueDose({ care }: Phone) {
+  const { doses } = await readRegimen(care)
+  await answerDoses(
+    care,
+    doses.filter(({ status, scheduledAt }) => status === 'pending' && scheduledAt <= care.now()),
+    'taken'
+  )
+}
+
+describe('missed doses', () => {
+  test('alert at the third, then at most once in 24 hours, and name no medicine', async () => {
+    const phone = await withDoses()
+    await phone.sleep(6 * HOUR - MINUTE)
+    expect(phone.server.texts()).toEqual([])
+    await phone.pass(MINUTE)
+    expect(phone.server.texts()).toMatchObject([{ details: { count: 3, oneRound: false } }])
+
+    for (let hour = 1; hour < 24; hour++) await phone.sleep(HOUR)
+    expect(phone.server.texts()).toHaveLength(1)
+    await phone.sleep(HOUR)
+    expect(phone.server.texts()).toHaveLength(2)
+    expect(JSON.stringify(phone.server.requests)).not.toContain('Metformin')
+  })
+
+  test('alert nobody who has not opted in', async () => {
+    const phone = await withDoses([{ alertMissedDoses: false }])
+    await phone.sleep(7 * HOUR)
+    expect(JSON.stringify(phone.server.requests)).not.toContain('missed_doses')
+  })
+
+  test.each([7 * HOUR, 3 * DAY, 20 * DAY])(
+    'alert once for a phone that is dead for %i ms',
+    async (ms) => {
+      const phone = await withDoses()
+      phone.kill()
+      await phone.sleep(ms)
+      expect(phone.server.texts()).toMatchObject([{ kind: 'missed_doses', fromHold: true }])
+      await phone.open()
+      await phone.pass(2 * MINUTE)
+      expect(phone.server.texts()).toMatchObject([{ cleared: false }])
+    }
+  )
+
+  test('are withdrawn when the third is taken', async () => {
+    const phone = await withDoses()
+    await phone.sleep(5.5 * HOUR)
+    await takeDueDose(phone)
+    await phone.pass(0)
+    phone.kill()
+    await phone.sleep(12 * HOUR)
+    expect(phone.server.texts()).toEqual([])
+  })
+
+  test('taken offline warn the client, get an all-clear, and do not hide the next alert', async () => {
+    const phone = await withDoses()
+    phone.server.fault = 'offline'
+    await phone.sleep(5.5 * HOUR)
+    expect(phone.said()).toBe('')
+    await takeDueDose(phone)
+    await phone.pass(0)
+    expect(phone.said()).toContain('Ana may get an alert about unconfirmed doses today at 1:00 PM.')
+
+    await phone.sleep(2 * HOUR)
+    await phone.reconnect()
+    expect(phone.server.texts()).toMatchObject([{ fromHold: true, cleared: true }])
+    await phone.sleep(19 * HOUR)
+    expect(phone.server.texts()).toMatchObject([{}, { cleared: false }])
+  })
+})
+
+describe('silence', () => {
+  test('alerts three hours after check-in time, from the day after setup, until a touch', async () => {
+    const phone = await startPhone([{ alertSilence: true }])
+    await phone.sleep(29 * HOUR - MINUTE)
+    expect(phone.server.texts()).toEqual([])
+    await phone.pass(2 * MINUTE)
+    expect(phone.server.texts()).toMatchObject([{ id: 'silence:2027-01-08', cleared: false }])
+    await notePresence(phone.care)
+    await phone.pass(0)
+    expect(phone.server.texts()).toMatchObject([{ cleared: true }])
+  })
+
+  test('is put off by a touch, and alerts once for a phone that is dead for days', async () => {
+    const phone = await startPhone([{ alertSilence: true }])
+    await phone.sleep(DAY)
+    await notePresence(phone.care)
+    await phone.pass(0)
+    phone.kill()
+    await phone.sleep(4 * DAY)
+    await phone.open()
+    await phone.pass(MINUTE)
+    expect(phone.server.texts()).toMatchObject([{ id: 'silence:2027-01-09', fromHold: true }])
+  })
+})
+
+describe('being away', () => {
+  test('pauses both kinds until the day of return', async () => {
+    const phone = await withDoses([{ alertSilence: true }])
+    await goAway(phone.care, '2027-01-10')
+    await phone.sleep(3 * DAY + 4.5 * HOUR)
+    expect(phone.server.texts()).toEqual([])
+    await phone.sleep(2 * HOUR)
+    expect(
+      phone.server
+        .texts()
+        .map(({ kind }) => kind)
+        .sort()
+    ).toEqual(['missed_doses', 'silence'])
+  })
+
+  test('ended early does not count the doses missed meanwhile', async () => {
+    const phone = await withDoses([{ alertSilence: true }])
+    await goAway(phone.care, '2027-02-01')
+    await phone.sleep(2 * DAY)
+    await comeBack(phone.care)
+    await phone.sleep(5.5 * HOUR)
+    expect(phone.server.texts()).toEqual([])
+    await phone.sleep(HOUR)
+    expect(phone.server.texts()).toMatchObject([{ kind: 'missed_doses' }])
+  })
+})
+
+test('records restored without the outbox send nothing and sound no alarm', async () => {
+  const phone = await startPhone([{ alertSilence: true }])
+  phone.server.fault = 'offline'
+  await addTestMedicine(phone.care, { times: ['08:00', '10:00', '12:00'] })
+  await reportFall(phone.care, 0.9)
+  await phone.sleep(31 * HOUR)
+  expect(await phone.isAlarming()).toBe(true)
+
+  await phone.care.db.atomically(async (tx) => {
+    await tx.delete(incidents)
+    await tx.delete(alertState)
+  })
+  phone.server.forget()
+  phone.server.fault = 'none'
+  await phone.open()
+  await phone.sleep(HOUR)
+  expect(phone.server.device().coordinators).toHaveLength(1)
+  expect(phone.server.texts()).toEqual([])
+  expect(await phone.isAlarming()).toBe(false)
+  expect(await alarmTimes(phone.care)).toEqual([])
+})
