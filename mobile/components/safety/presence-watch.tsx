@@ -1,3 +1,4 @@
+import { attempts } from '@/components/ui/failure'
 import { notePresence } from '@/lib/care/alerts/presence'
 import { useCare } from '@/lib/hooks/use-services'
 import { useCallback, useEffect, type ReactNode } from 'react'
@@ -7,6 +8,8 @@ import { Platform, View } from 'react-native'
 export function PresenceWatch({ children }: { children: ReactNode }): ReactNode {
   const care = useCare()
   const note = useCallback(() => void notePresence(care), [care])
+  // A screen reader or a switch presses controls without any touch.
+  useEffect(() => attempts.subscribe(note), [note])
   useEffect(() => {
     if (Platform.OS !== 'web') return
     for (const name of PAGE_EVENTS) document.addEventListener(name, note, true)

@@ -45,7 +45,7 @@ async function keepClientTold(care: Care, now: Date): Promise<Due> {
 
   const prompts: Announcement[] = []
   if (alarming && !counting) prompts.push(announceAlarm(care, alarming))
-  if (counting && !askedInReply(care).has(counting.id)) {
+  if (counting && counting.dueAt > now && !askedInReply(care).has(counting.id)) {
     const question = await countdownQuestion(care, counting)
     prompts.push({ ...question, key: `countdown:${counting.id}`, rank: 'safety', route: 'help' })
   }

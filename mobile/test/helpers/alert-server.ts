@@ -123,7 +123,8 @@ export function createAlertServer() {
       for (const [id, { kind }] of device.held) if (!isUrgent(kind)) device.held.delete(id)
       for (const { id, kind, delayMs } of held)
         device.held.set(id, { kind, dueAt: Date.now() + Math.max(0, delayMs) })
-      for (const id of allClear) device.held.delete(id)
+      for (const id of [...allClear, ...device.raised.map((gone) => gone.id)])
+        device.held.delete(id)
       for (const raised of device.raised) raised.cleared ||= allClear.includes(raised.id)
     }
     return [200, { ...statusOf(device), applied, revision: device.revision }]

@@ -1,12 +1,12 @@
 import { comeBack, goAway } from '@/lib/care/alerts/away'
 import { stopAlarm } from '@/lib/care/alerts/help'
 import type { Care } from '@/lib/care/context'
-import { readAnswer } from '@/lib/intents/answers'
 import { readWhen } from '@/lib/intents/spoken-time'
 import { awayProblem } from '@/lib/rules/alerts/away'
 import { formatDay } from '@/lib/rules/format'
 import { toLocal, type LocalDate } from '@/lib/rules/local-time'
 import type { Reply } from '../types'
+import { askYesNo } from '../yes-no'
 
 export async function replyToAway(care: Care, until?: LocalDate): Promise<Reply> {
   if (!until) return askForReturn(care, WHEN_BACK)
@@ -14,24 +14,18 @@ export async function replyToAway(care: Care, until?: LocalDate): Promise<Reply>
   if (problem) return askForReturn(care, `${problem} ${WHEN_BACK}`)
 
   const day = formatDay(until, care.now(), care.region())
-  const question = `Shall I pause alerts about unconfirmed doses and not hearing from you until ${day}?`
-  return {
-    say: question,
-    expect: {
-      kind: 'yes-no',
-      again: question,
-      async answer({ text }) {
-        const answer = readAnswer(text, 'yes-no')
-        if (answer === 'no') return { say: 'All right. Your alerts stay as they are.' }
-        if (answer !== 'yes') return null
-        await goAway(care, until)
-        return {
-          say: `They are paused until ${day}. Reminders, Help and fall alerts still work.`,
-          undo: () => replyToReturned(care),
-        }
-      },
+  return askYesNo(
+    `Shall I pause alerts about missed doses and silence until ${day}?`,
+    async () => {
+      await goAway(care, until)
+      return {
+        say: `They are paused until ${day}. Reminders, Help and fall alerts still work.`,
+        undo: () => replyToReturned(care),
+      }
     },
-  }
+    () => ({ say: 'All right. Your alerts stay as they are.' }),
+    (text) => replyToDay(care, text)
+  )
 }
 
 export async function replyToReturned(care: Care): Promise<Reply> {
@@ -48,13 +42,12 @@ const WHEN_BACK = 'Which day will you be back?'
 function askForReturn(care: Care, say: string): Reply {
   return {
     say,
-    expect: {
-      kind: 'time',
-      again: WHEN_BACK,
-      async answer({ text }) {
-        const { date } = readWhen(text, toLocal(care.now(), care.region().zone))
-        return date ? replyToAway(care, date) : null
-      },
-    },
+    expect: { kind: 'time', again: WHEN_BACK, answer: ({ text }) => replyToDay(care, text) },
   }
+}
+
+async function replyToDay(care: Care, text: string): Promise<Reply | null> {
+  const { zone, country } = care.region()
+  const { date } = readWhen(text, toLocal(care.now(), zone), country)
+  return date ? replyToAway(care, date) : null
 }

@@ -1,8 +1,11 @@
+import { sharedCoordinator } from '@clementine/contract/coordinators'
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
+  type PhoneNumber,
 } from 'libphonenumber-js/min'
+import mobileExamples from 'libphonenumber-js/mobile/examples'
 
 /** A number as people type or paste it, as E.164, or else what is wrong with it. */
 export function readPhone(typed: string, country: string): { number?: string; problem?: string } {
@@ -15,8 +18,7 @@ export function readPhone(typed: string, country: string): { number?: string; pr
   const home = isSupportedCountry(country) ? country : undefined
   const phone = [text, text.replace(/^00/, '+')]
     .map((form) => parsePhoneNumberFromString(form, home))
-    // Not `isValid`, which would refuse ranges opened since this version was built.
-    .find((reading) => reading?.isPossible() && !/^\+1[01]/.test(reading.number))
+    .find((reading) => reading && isPlausible(reading))
   if (phone?.ext)
     return { problem: 'A text cannot reach an extension. Please use a mobile number.' }
   if (phone) return { number: phone.number }
@@ -36,10 +38,10 @@ export function emergencyNumber(country: string): string {
   return Object.keys(EMERGENCY).find((number) => EMERGENCY[number].includes(country)) ?? '112'
 }
 
-const ABROAD = 'For another country, start with + and its code.'
+const ABROAD = 'Please check it. For another country, start with + and its code.'
 
 const PROBLEMS: Record<string, string | undefined> = {
-  TOO_SHORT: 'That number is too short. Please include the area code.',
+  TOO_SHORT: 'That number is too short, and may need its area code.',
   TOO_LONG: 'That number is too long.',
 }
 
@@ -73,4 +75,12 @@ const EMERGENCY: Record<string, string[]> = {
   '120': ['CN'],
   '192': ['BR'],
   '101': ['IL'],
+}
+
+// A mobile's usual length is enough, or a range opened since this version was built would be refused.
+function isPlausible(phone: PhoneNumber): boolean {
+  if (!sharedCoordinator.shape.phone.safeParse(phone.number).success) return false
+  const { length } = phone.nationalNumber
+  const usual = phone.getPossibleCountries().some((each) => mobileExamples[each].length === length)
+  return phone.isValid() || (usual && !phone.nationalNumber.startsWith('0'))
 }

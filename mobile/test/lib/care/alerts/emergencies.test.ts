@@ -62,6 +62,7 @@ describe('a fall', () => {
     await phone.pass(SECOND)
     expect(phone.server.texts()).toMatchObject([{ fromHold: true }])
 
+    phone.said()
     await phone.sleep(HOUR)
     await phone.open()
     expect(phone.server.texts()).toHaveLength(1)
