@@ -24,7 +24,7 @@ type Answer<E extends Expecting> = Answers[E] | 'help' | null
 export function readAnswer<E extends Expecting>(text: string, expecting: E): Answer<E> {
   // A letter may tell of a fall, so in dictation a cry must be the whole utterance.
   if (isCryForHelp(text, expecting === 'dictation' ? 'overheard' : 'addressed')) return 'help'
-  if (text.length > LONGEST_ANSWER) return null
+  if (text.length > LONGEST_ANSWER || NEGATIVE_NUMBER.test(text)) return null
   return readers[expecting](toWords(text), !text.includes('?'))
 }
 
@@ -34,6 +34,7 @@ export function answerPhrases(expecting: Expecting): string[] {
 }
 
 const LONGEST_ANSWER = 300
+const NEGATIVE_NUMBER = /(^|\s)-\d/
 const NUMBERS = 'zero one two three four five six seven eight nine ten'.split(' ')
 
 const PHRASES: Record<Expecting, string[]> = {

@@ -4,6 +4,7 @@ import { LONGEST_REQUEST, toWords, type Word } from './normalise'
 import { AWAY, COMMANDS, SCREENS } from './phrasings/app'
 import { APPOINTMENTS, MOVE } from './phrasings/appointment'
 import { CHECK_INS } from './phrasings/checkin'
+import { OPENING } from './phrasings/courtesy'
 import { EMAILS } from './phrasings/email'
 import * as ending from './phrasings/endings'
 import { ABOUT_A_MEDICINE, PLAINLY_MEDICINE } from './phrasings/medicine'
@@ -36,8 +37,9 @@ export function completeness(
 
   const request = toRequest(text.slice(-LONGEST_REQUEST), words, context)
   const intent = readPhrased(request)
+  if (ending.MAY_BE_A_START.match(request.words)) return 'unfinished'
   if (intent) return ofIntent(intent, request)
-  if (ending.SMALL_TALK.match(request.words)) return 'maybe'
+  if (expecting !== 'time' && ending.SMALL_TALK.match(request.words)) return 'maybe'
   if (ending.SELDOM_LAST.isIn(words)) return 'unfinished'
   if (expecting === 'time') return ofTime(request)
   return expecting !== 'text' && beginsRequest(request.words) ? 'unfinished' : 'maybe'
@@ -58,13 +60,14 @@ const OPENINGS = [
   ]
     .flat()
     .map((phrasing) => phrasing.say),
+  OPENING,
   AWAY,
   MOVE,
   SEARCH,
 ]
 
 function beginsRequest(words: Word[]): boolean {
-  return OPENINGS.some((phrasing) => phrasing.startsWith(words))
+  return ending.CARE_TALK.isIn(words) || OPENINGS.some((phrasing) => phrasing.startsWith(words))
 }
 
 function ofTime({ when }: Request): Completeness {
@@ -72,45 +75,35 @@ function ofTime({ when }: Request): Completeness {
   return when.date || when.time ? 'maybe' : 'unfinished'
 }
 
-function ofIntent(intent: Intent, { words }: Request): Completeness {
+function ofIntent(intent: Intent, { words, when }: Request): Completeness {
   // A phrasing may end in any word, but the free text in its slot seldom ends in these.
   const ifEnded = (slot: unknown, result: Completeness): Completeness =>
     slot && ending.SELDOM_LAST.isIn(words) ? 'unfinished' : result
   switch (intent.route) {
     case 'appointment': {
-      const { action, title, when } = intent
+      const { action, title } = intent
       if (action === 'cancel') return ifEnded(true, when.date ? 'whole' : 'maybe')
-      if (action !== 'add' && action !== 'move')
-        return ifEnded(title ?? ending.WANTS_A_DAY.isIn(words), 'whole')
-      return when.date && when.time && (title || action === 'move')
-        ? ifEnded(true, 'whole')
-        : 'unfinished'
+      if (action !== 'add' && action !== 'move') return ifEnded(title ?? ending.WANTS_A_DAY.isIn(words), 'whole')
+      const isFull = intent.when.date && intent.when.time && (title || action === 'move')
+      return isFull ? ifEnded(true, 'whole') : 'unfinished'
     }
-    case 'medicine':
+    case 'medicine': {
+      const { action, medicine } = intent
       // "I took my pills" may go on "except the water pill".
-      return ifEnded(
-        intent.medicine,
-        ['took', 'skip', 'advice', 'unclear'].includes(intent.action) ? 'maybe' : 'whole'
-      )
+      const mayGoOn = action === 'took' || action === 'skip' ? !medicine : action === 'advice'
+      if (action === 'unclear') return 'unfinished'
+      return ifEnded(medicine && action !== 'instructions', mayGoOn ? 'maybe' : 'whole')
+    }
     case 'email':
-      return words.length === 1 && intent.action === 'read'
-        ? 'unfinished'
-        : ifEnded(intent.sender, 'whole')
+      return ifEnded(intent.sender, ending.MAY_NAME_A_SENDER.isIn(words) ? 'maybe' : 'whole')
     case 'checkin':
       return ifEnded(intent.action !== 'report' && words[0].text === 'my', 'whole')
     case 'memory':
       if (intent.action === 'unclear') return 'unfinished'
-      return ifEnded(
-        intent.content,
-        intent.action === 'remember' || intent.action === 'forget' ? 'maybe' : 'whole'
-      )
+      return ifEnded(intent.content, ['remember', 'forget'].includes(intent.action) ? 'maybe' : 'whole')
     case 'app':
-      return intent.action === 'away' && !intent.until
-        ? 'unfinished'
-        : ending.MAY_BE_A_START.match(words)
-          ? 'unfinished'
-          : 'whole'
+      return intent.action === 'away' && !intent.until ? 'unfinished' : 'whole'
     default:
-      return ifEnded(true, 'maybe')
+      return ifEnded(true, when.date ? 'whole' : 'maybe')
   }
 }

@@ -1,38 +1,44 @@
-import { toWords, type Word } from './normalise'
-import {
-  AROUND_A_CRY,
-  CRY,
-  EMERGENCY,
-  FIGURE_OF_SPEECH,
-  LONG_AGO,
-  NOT_MEANT,
-  STILL_NOW,
-} from './phrasings/emergencies'
-import { consistsOf, type Template } from './template'
+import { toLine, toWords, wordsBetween, type Word } from './normalise'
+import * as said from './phrasings/emergencies'
+import { consistsOf, without, type Template } from './template'
 
 /**
  * Words addressed to Clementine count wherever the emergency stands in them. Overheard words may
  * be the television, so they count only when the cry is all that was said.
  */
 export function isCryForHelp(text: string, how: 'addressed' | 'overheard'): boolean {
-  const words = toWords(text.length > 2 * END ? `${text.slice(0, END)} ${text.slice(-END)}` : text)
-  if (consistsOf(words, ANY_CRY, AROUND_A_CRY)) return !NO_HELP.test(text)
-  return how === 'addressed' && statesEmergency(words)
+  const ends = text.length > 2 * END ? `${text.slice(0, END)} ${text.slice(-END)}` : text
+  const words = toWords(ends.replace(RULED_OUT, 'nothing'))
+  if (consistsOf(withoutRepeats(words), ANY_CRY, said.AROUND_A_CRY)) return true
+  return how === 'addressed' && statesEmergency(without(words, said.CALLING_OUT))
 }
 
 // Of a very long text, the start and the end are read.
 const END = 1000
-const NO_HELP = /\bno (help|ambulance|police|emergency|fire|bleeding)\W*$/i
+// Only the comma tells "no chest pain" from "no, chest pain".
+const RULED_OUT = /(?<!oh |no )\bno (ambulance|police|emergency|fire|bleeding|chest|pains?|falls?|trouble|difficulty)\b/gi
+const IN_A_YEAR = /\bin (19\d\d|20[01]\d|nineteen) /
 
 const ANY_CRY: Pick<Template, 'match' | 'isIn'> = {
-  match: (words) => CRY.match(words) ?? EMERGENCY.match(words),
-  isIn: (words) => (CRY.isIn(words) || EMERGENCY.isIn(words)) && !FIGURE_OF_SPEECH.isIn(words),
+  match: (words) => said.CRY.match(words) ?? said.EMERGENCY.match(words),
+  isIn: (words) => (said.CRY.isIn(words) || said.EMERGENCY.isIn(without(words, said.CALLING_OUT))) && !said.FIGURE_OF_SPEECH.isIn(words),
 }
 
 function statesEmergency(words: Word[]): boolean {
-  if (!EMERGENCY.isIn(words) || (LONG_AGO.isIn(words) && !STILL_NOW.isIn(words))) return false
-  const harmless = FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
-  return EMERGENCY.findAll(words).some(
-    ({ before, found }) => !NOT_MEANT.isIn(before) && !found.some((word) => harmless.includes(word))
-  )
+  if (!said.EMERGENCY.isIn(words)) return false
+  const harmless = said.FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
+  const isHistory = (said.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !said.STILL_NOW.isIn(words)
+  return said.EMERGENCY.findAll(words).some(({ before, found }) => {
+    if (found.some((word) => harmless.includes(word))) return false
+    if (isHistory && said.AN_EVENT.isIn(found)) return false
+    if (said.SUPPOSING.isIn(before)) return said.WONDERING.isIn(before)
+    // In "No I'm not, I can't get up", the "not" belongs to the sentence before.
+    return said.OWN_SUBJECT.isIn(found) || !said.DENYING.isIn(before)
+  })
+}
+
+// Someone may shout the same few words for a long time.
+function withoutRepeats(words: Word[]): Word[] {
+  const repeated = /^((?:\S+ ){1,8}?)\1+/.exec(toLine(words))
+  return repeated ? wordsBetween(words, repeated[0].length - repeated[1].length, Infinity) : words
 }

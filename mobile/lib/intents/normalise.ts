@@ -46,7 +46,7 @@ export function asGiven(text: string, words: Word[]): string {
 
 const TOKEN = /\d+(?:[:./-]\d+)*(?:(?:st|nd|rd|th)\b)?|[a-zà-öø-ɏͰ-῿぀-퟿]+(?:['’‘`´ʼ][a-z]+)*|[&@]/gi
 const HESITATION = /^(u+[hm]+|e+r+m*|a+h+|e+h+|h+m+|mm+|oo+h*)$/
-const MAY_DOUBLE = /^(\d+|ten|eleven|twelve|twenty|five)$/
+const MAY_DOUBLE = /^(\d+|ten|eleven|twelve|twenty|five|nine|one|zero)$/
 
 const SPELLINGS = table(`
   can't cant cannot cannae = can not; won't wont = will not; shan't shant = shall not
@@ -58,9 +58,9 @@ const SPELLINGS = table(`
   appt apointment appointement appoinment = appointment; appts = appointments
   calender calandar calander calandra = calendar; favorite = favourite; color = colour
   neighbor = neighbour; tmr tmrw tomorow tommorow tommorrow tomoro = tomorrow; tonite = tonight
-  til till untill = until; med medication medecine = medicine; meds medications = medicines
+  til till untill = until; medication medecine = medicine; meds medications = medicines
   gmail = email; halp hlep = help; cancle = cancel; remeber rember = remember; & = and; @ = at
-  clementyne clemantine clementina clemintine = clementine; u = you
+  clementyne clemantine clementina clemintine = clementine; u = you; em = them
 `)
 
 const ENDINGS: [RegExp, string][] = [
@@ -101,6 +101,10 @@ const MISHEARINGS: [RegExp, string][] = [
   [/\bi have (falling|fall in|fall and|followed|pollen) (?:$|and |over |down |i )/g, 'fallen'],
   [/^(snoose|snoos|snews|snows|snoozed|snooze?s) /g, 'snooze'],
   [/^(un do|undue|and do) (?:$|that |it $)/g, 'undo'],
+  [/\b(?:at|past) (to|too) (?:$|oclock |pm |thirty |fifteen |on |tomorrow )/g, 'two'],
+  [/\b(?:at|past) (for|fore) (?:$|oclock |pm |thirty |fifteen |on )/g, 'four'],
+  [/\b(?:at|past) (ate) /g, 'eight'],
+  [/\b(?:at|past) (won) /g, 'one'],
   [/\b(ill) (?:take|skip|do|be|have|get|leave|go|pass) /g, 'i will'],
   [/\b(id) (?:like|love|rather|say|prefer) /g, 'i would'],
   [/\bmy (?:\S+ )?(names) (?!is |are )/g, 'name is'],

@@ -1,5 +1,5 @@
 import type { Word } from './normalise'
-import { CLOSING, OPENING } from './phrasings/courtesy'
+import { CLOSING, NO_CLOSING, OPENING } from './phrasings/courtesy'
 import type { Phrasing } from './phrasings/vocabulary'
 import { findWhen, type FoundWhen } from './spoken-time'
 import { without, type Slots } from './template'
@@ -34,7 +34,7 @@ export function firstMatch<P extends Phrasing<unknown>>(
 }
 
 export function withoutCourtesy(words: Word[]): Word[] {
-  for (const edge of [OPENING, CLOSING]) {
+  for (const edge of NO_CLOSING.isIn(words) ? [OPENING] : [OPENING, CLOSING]) {
     const shorter = without(words, edge)
     if (shorter.length && shorter.length < words.length) return withoutCourtesy(shorter)
   }

@@ -1,7 +1,7 @@
 import { lastCorrection } from './corrections'
 import type { Word } from './normalise'
 import { withDigits } from './numbers'
-import { consistsOf, template, type Template } from './template'
+import { consistsOf, template, without, type Template } from './template'
 
 export type Scale = 'pain' | 'mood'
 
@@ -38,10 +38,12 @@ const DESCRIPTIONS: Record<Scale, [number, Template][]> = {
 
 const NUMBER = template('0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10')
 
+const A_REMARK = template('[not] [very | really | quite | pretty | too | so | a bit | much] (bad | sore | good | great | terrible | awful | better | worse)')
+
 const AROUND_A_SCORE = template(`
   a | an | about | around | roughly | maybe | probably | perhaps | like | say | only | just | still | at | number | level | ish
   (i would | let us | i will) say | i (think | guess | suppose | reckon | said) | (i would | i will) (give | put | rate) it | call it | put [down]
-  (it | that) (is | feels | must be | would be) | i (am | feel) | feeling | [my | the] (pain | mood) [level | score] [is]
+  (it | that) (is | feels | must be | would be) | i (am | feel | have) | feeling | [my | the] (pain | mood) [level | score] [is]
   today | now | right now | this (morning | afternoon | evening) | at the moment | i am afraid
   oh | well | ok | yes | please | thank you | hey | clementine | dear | actually
 `)
@@ -68,6 +70,7 @@ function readPlainScore(words: Word[], scale: Scale): number | null {
     .map((word) => word.text)
     .join(' ')
     .replace(new RegExp(`( out of |/)${highest}\\b|on a scale of [01] to ${highest} `), '')
+    .replace(/\b(\d)(?: and a half|\.5)\b/, (_, whole) => `${whole} or ${+whole + 1}`)
     .replace(/\b(\d+)(?: or a | or | to |-)(\d+)\b/, (both, first, second) =>
       // Between two neighbours, the worse one, so that an alert is not lost.
       second - first === 1 ? (scale === 'pain' ? second : first) : both
@@ -75,7 +78,7 @@ function readPlainScore(words: Word[], scale: Scale): number | null {
   const digits = said.split(' ').map((text) => ({ text, start: 0, end: 0 }))
   const numbers = new Set(said.match(/\d+/g))
   if (numbers.size > 1) return null
-  const score = consistsOf(digits, NUMBER, AROUND_A_SCORE)
+  const score = consistsOf(without(digits, A_REMARK), NUMBER, AROUND_A_SCORE)
     ? Number([...numbers][0])
     : (SOUND_ALIKES.get(said) ?? readDescription(words, scale))
   return score !== undefined && score >= lowest && score <= highest ? score : null

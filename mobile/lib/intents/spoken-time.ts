@@ -1,6 +1,6 @@
 import { addDays, type LocalMoment } from '@/lib/rules/local-time'
 import { lastCorrection } from './corrections'
-import { LONGEST_REQUEST, toWords, type Word } from './normalise'
+import { LONGEST_REQUEST, toLine, toWords, type Word } from './normalise'
 import { minutesOf, takeBareClock, takeMarkedClock, takePartOfDay, toTime } from './time/clock'
 import { shifted, takeDate, takeDateShift } from './time/days'
 import { scan } from './time/scanner'
@@ -18,7 +18,9 @@ type Setting = {
 
 /** The day and time in the text, each only if it was said. `country` settles what 3/4 means. */
 export function readWhen(text: string, now: LocalMoment, country?: string): SpokenWhen {
-  return findWhen(toWords(text.slice(0, LONGEST_REQUEST)), { now, country }).when
+  const words = toWords(text.slice(0, LONGEST_REQUEST))
+  const { when } = findWhen(words, { now, country })
+  return !when.date && !when.time && RIGHT_NOW.test(toLine(words)) ? now : when
 }
 
 /** Also gives the words that are not about time. A correction replaces only what it names. */
@@ -38,6 +40,7 @@ export function findWhen(words: Word[], setting: Setting): FoundWhen {
 }
 
 const DAY_MINUTES = 24 * 60
+const RIGHT_NOW = /(?<!(not|for) (right |just )?)\bnow $/
 const MONTH_FIRST = ['US', 'CA', 'PH', 'PR']
 
 function findUpcoming(words: Word[], setting: Setting, part?: PartOfDay): FoundWhen {

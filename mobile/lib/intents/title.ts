@@ -8,5 +8,5 @@ import { without } from './template'
 export function toTitle(text: string, words: Word[] = []): string | undefined {
   const meant = lastCorrection(words)?.after ?? words
   const title = [IN_THE_CALENDAR, VAGUE_TIME, BEFORE_A_TITLE, AFTER_A_TITLE].reduce(without, meant)
-  return capitalise(asGiven(text, title)) || undefined
+  return capitalise(asGiven(text, title).replace(/^(\S+)['’]s$/, '$1')) || undefined
 }

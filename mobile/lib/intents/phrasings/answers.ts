@@ -5,7 +5,7 @@ import { template } from '../template'
 
 const vocabulary = {
   courtesy:
-    'hey | clementine | oh | well | ok | right | all right | please | thank you [very much] | dear | love | so | and | i said',
+    'hey | clementine | oh | ok | right | all right | please | thank you [very much] | dear | love | so | and | i said',
   dose: `it | them [all | both] | (all | both) [of them] | those | these | that [one] | this [one] | everything | the lot
     [all] [of] (my | the | this | these | those | todays) [morning | evening | afternoon | night | bedtime | lunchtime] (pills? | tablets? | medicines? | doses? | ones | round)`,
   fine: '[quite | perfectly | absolutely | just | totally | really | doing | completely] (ok | fine | all right | good | all good | safe | unhurt)',
@@ -14,6 +14,7 @@ const vocabulary = {
     '(a [little] | a few | a couple of | another | _) [more] (minutes? | mins? | moments? | bit | while | second | sec | tick)',
   later:
     '[a bit | a little] later [on] | in <moment> | soon | shortly | after (breakfast | lunch | dinner | tea | supper | this | my _ | i (eat | have eaten))',
+  lately: 'already | just now | with [my] (water | food | breakfast | lunch | dinner | tea) | <moment> ago',
   drop: 'cancel [it | that | this] | never mind | forget (it | that | about it) | i [have] changed my mind',
 }
 
@@ -26,8 +27,8 @@ export const DECLINING = template(
 
 export const TAKEN = template(
   `
-  [i have | i] [just | already | now] (taken | took) [<dose>] [already | just now | earlier | with (water | food | breakfast) | <moment> ago]
-  (i have | i | just | already) [just | already] (had | swallowed | done) <dose> [already | just now]
+  [[well] i [have]] [just | already | now] (taken | took) [<dose>] [<lately>]
+  (i have | i | just | already) [just | already] (had | swallowed | done) <dose> [<lately>]
   (had | swallowed | done) (it | them [all])
   i did take <dose> | yes i (have | did) | i already (have | did)
   [it is | they are | that is] [all | both] (taken | done) | (it has | they have) [all] been taken
@@ -68,7 +69,7 @@ export const DO_NOT_SEND = template(
 )
 
 export const UNHURT = template(
-  '(i am | i feel | everything is) <fine> | [it is | it was | that was] [just] [a] false alarm',
+  '[well] (i am | i feel | everything is) <fine> | [it is | it was | that was] [just] [a] false alarm',
   vocabulary
 )
 
@@ -92,7 +93,7 @@ export const CALL_OFF = template(
 )
 
 export const YES = template(`
-  yes [i (do | did | have | would | am) | it is | it was] | correct | sure | certainly | of course | absolutely | definitely | indeed
+  [well] yes [i (do | did | have | would | am) | it is | it was] | correct | sure | certainly | of course | absolutely | definitely | indeed
   ok | all right | exactly | perfect | lovely | fine | confirm | confirmed | go ahead | go on | please do | do (it | that)
   (that is | it is | [that] sounds) (right | correct | fine | good | great | it | the one) | (save | book | add) (it | that) | save
   yes (cancel | delete | remove | move | forget | record | skip | change | read) (it | that | them)
@@ -100,7 +101,7 @@ export const YES = template(`
 
 export const NO = template(
   `
-  no | wrong | incorrect | (that is | it is) (wrong | not (right | correct | it)) | not (now | today | really | yet | quite | that [one] | right | at all)
+  [well] no | wrong | incorrect | (that is | it is) (wrong | not (right | correct | it)) | not (now | today | really | yet | quite | that [one] | right | at all)
   (certainly | definitely | of course | absolutely | [i would] rather | better) not | [i] (do | did | have) not
   do not (do | save | book | add | cancel | delete | move | forget | change | record) (it | that) | do not bother
   (leave | keep) it | cancel | never mind | i do not think so | i [have] changed my mind

@@ -2,8 +2,8 @@ import type { IntentOf } from '../types'
 import { say, type Phrasing } from './vocabulary'
 
 type AppointmentPhrasing = Phrasing<IntentOf<'appointment'>['action']> & {
-  /** Any one of these must hold: a thing that people book, a day or time, or both day and time. */
-  needs?: ('booked' | 'when' | 'moment' | 'booked-when')[]
+  /** One must hold. `booked` is a thing that people book, `when` a day or a time, `moment` both. */
+  needs?: ('booked' | 'when' | 'moment' | 'booked-when' | 'title-alone')[]
 }
 
 export const MOVE = say(
@@ -56,8 +56,9 @@ export const APPOINTMENTS: AppointmentPhrasing[] = [
     needs: ['booked'],
     say: say(`(cancel | delete | remove | erase | clear | scrap | call off | get rid of) {title} | take {title} (off | out of | from) [of] (my | the) <calendar>
       i (can not (make | go to) | am not going to | no longer need) {title} | {title} (is | has been | was) (cancelled | canceled | off)`),
-    unless: say('^ (is | was | has | why | if)'),
+    unless: say('^ (is | was | has | why | do | did) | if | whether | hope | think | wish | maybe'),
   },
+  { action: 'cancel', needs: ['when'], say: say('cancel [{title}]') },
   {
     action: 'add',
     say: say(`remind me (to | about | of | that) {title} | [set | make | create | add] [up] [me] [a] [new] reminder [for me] [(to | for | about | that) {title}]
@@ -86,9 +87,12 @@ export const APPOINTMENTS: AppointmentPhrasing[] = [
     needs: ['booked-when', 'moment'],
     say: say(`[remember [that]] (i | we) ((have [got] | got) [to (see | go to | visit | be at)] | (am | are) (seeing | going to [see] | due at | booked (in with | for))) {title}
       (put | pencil) {title} (in | down) | set up {title}`),
-    unless: say('not | no | been | had | taken | seen | missed | cancelled | pain'),
+    unless: say('not | no | been | had | taken | seen | missed | cancelled | pain | going to (bed | sleep | be | take | watch | get up)'),
   },
+  { action: 'add', needs: ['title-alone'], say: say('{title} [is [coming] | comes]') },
 ]
+
+export const A_TITLE_ALONE = say('[my | the | a] (<visit> | <outing> | [_] appointment | meeting) [(with | at) _ [_]] [is [coming] | comes]')
 
 /** Where a title is to be put, which is no part of it. */
 export const IN_THE_CALENDAR = say(
@@ -96,7 +100,7 @@ export const IN_THE_CALENDAR = say(
 )
 
 export const BEFORE_A_TITLE = say(`
-  ^ [it is | call it] [a | an | the | my | another | that | this | it $ | something $] [new | next] [calendar] [(appointment | event | reminder) [called | named | for | with | at | to see | to | about]] [with | for] [a | an | the | my]
+  ^ [it is | call it | the (time | day | date) of] [a | an | the | my | another | that | this | it $ | something $] [new | next] [calendar] [(appointment | event | reminder) [called | named | for | with | at | to see | to | about]] [with | for] [a | an | the | my]
 `)
 export const AFTER_A_TITLE = say(
   '[appointment | event] [i have [booked | scheduled]] [on | at | for | to | in | from | and | with] [the] $'

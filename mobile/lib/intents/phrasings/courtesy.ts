@@ -13,3 +13,6 @@ export const OPENING = template('^ (<asking> | <filler>)', vocabulary)
 export const CLOSING = template(
   '(please | thank you [very much] | clementine | [my] dear | for me | (will | would | could | can) you | if you (can | would | do not mind)) $'
 )
+
+/** Here the last words only look like courtesy. */
+export const NO_CLOSING = template('^ remember that * for me $ | (called | named | name is | a | the) clementine $')

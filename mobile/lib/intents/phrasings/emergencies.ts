@@ -12,7 +12,7 @@ const vocabulary = {
     'he | she | <someone> | my (husband | wife | partner | friend | mum | mom | mother | dad | father | son | daughter | sister | brother | neighbour | carer)',
   call: 'call | phone | ring | dial | get | fetch | send [for] | contact | alert',
   number:
-    '911 | 999 | 112 | 000 | 9-1-1 | 9-9-9 | 9 1 1 | 9 9 9 | nine (one | eleven) | nine $ | triple (zero | nine)',
+    '911 | 999 | 112 | 000 | 9-1-1 | 9-9-9 | 9 1 1 | 9 9 9 | nine (one one | nine nine | eleven) | one one two | triple (zero | nine)',
   rescue: `[an | the | a] (ambulance | paramedics? | police | cops | fire (brigade | department | service | engine))
     [the] emergency (services? | number | contacts? | $) | <number>`,
   limb: '[left | right] (head | hip | legs? | arms? | back | neck | ankle | wrist | shoulder | knee | side | hand | ribs?)',
@@ -20,10 +20,11 @@ const vocabulary = {
     'bad | severe | terrible | awful | crushing | sharp | sudden | unbearable | horrible | excruciating | dreadful | stabbing',
   pills: 'pills? | tablets? | medicines? | capsules | doses? | insulin | painkillers',
   took: '(<i_did> | <other> [has] | ^) (took | taken | swallowed | injected)',
+  room: 'bath | bathroom | shower | toilet | bedroom',
   floor: '[the] [_] (floor | ground)',
   urgently:
     'now | right now | right away | quick | quickly | urgently | immediately | here | please | fast',
-  ends: '$ | i | and | but | my | it | please | help | <someone> | call | there | can | clementine',
+  ends: '$ | i | and | but | my | it | please | help | <someone> | call | there | can | clementine | hurry | quick | quickly | something | he | she | dear | so | because',
 }
 
 /** A statement or demand that means an emergency wherever it stands in what is said to the app. */
@@ -32,11 +33,12 @@ export const EMERGENCY = template(
   (<i_did> | <other> [has] [just]) (fallen | fell | slipped | tripped | collapsed | fainted | blacked out | passed out | toppled | tumbled)
   (<i_did> | <other> [has] | ^ [just]) (had | taken | took) (a | another) [bit of a | _] (fall | tumble | seizure | heart attack | stroke)
   ^ [have | just] (fallen | fell) (over | down | off | out of | and | in the | on the | $)
-  <i_did> had an accident
+  <i_did> had an accident | my (legs? | knees?) [have | has] (given | gave) (way | out)
+  i do not think i can (get up | stand [up] $ | move | breathe)
   (i am | i have been | <other> is | ^) [still] [lying | laying | stuck | down | flat] on <floor>
   (i am | ^) (stuck | trapped | pinned) (under | in the (bath | bathtub | tub | shower | toilet | bathroom | lift) | on the (toilet | stairs))
   i am (trapped | falling $ | drowning | in danger | in agony | being (attacked | robbed | hurt))
-  <cannot> (get [myself] [back] up | stand [up] (<ends>) | get off <floor> | get out of (bed | [the | my] (bath | bathtub | tub | shower | chair)))
+  <cannot> (get [myself] [back] up | stand [up] (<ends>) | get off (<floor> | the toilet) | get out of (bed | [the | my] (bath | bathtub | tub | shower | chair)))
   <cannot> (breathe | breath | (catch | get) my breath | get [any | enough] air)
   <cannot> (move | walk | see | speak | talk | swallow) [properly | at all | anything | anymore | any more] (<ends>)
   <cannot> ((move | feel | lift | raise) (my | one) (<limb> | face) | see out of | get my words out | stop [the] (bleeding | vomiting) | wake (him | her | <other>))
@@ -44,11 +46,12 @@ export const EMERGENCY = template(
   (struggling | hard | difficult | fighting | hurts) to breathe | (gasping | fighting | struggling) for (air | breath)
   (<i_am> | ^) (short of breath | breathless | choking | suffocating)
   i am <very> out of breath
-  (<i_have> | there is | ^) [a | an | some | this] [<very>] [<awful>] (chest (pains? | tightness | pressure) | (pains? | pressure | tightness | weight | tight feeling) (in | on | across) (my | the) chest)
+  (<i_have> | there is | ^) [a | an | some | this] [<very>] [<awful>] (chest (pains? | tightness | pressure) | (pains? | pressure | tightness | weight | tight feeling) (in | on | across) [the [_] _ of] (my | the) chest)
   pains? [going | running | shooting] down my [left] arm
   (my | ^) chest [is | feels] [<very>] (hurts | hurting | tight | painful | heavy | aches | aching | burning | killing me | being crushed)
   my heart [is] [<very>] (racing | pounding | hurts | hurting | stopping)
   (i am | <other> is | i (might | may | could | must) be | am i | ^) having (a | an | another) [_] (heart attack | stroke | seizure | fit | asthma attack | allergic reaction | emergency | hypo)
+  (it | this) (is | might be | may be | could be | feels like) a (heart attack | stroke | seizure)
   (my | his | her | ^) (face | mouth) [is | has | feels | looks] [gone] [<very>] (drooping | drooped | droopy | dropped | numb | lopsided)
   my [left | right] (arm | side) (is | has gone | went | feels | is going) [<very>] (numb | weak | dead | limp | paralysed | paralyzed)
   (numb | weak | numbness | weakness) [all] (on | down | in) (one | my left | my right) side
@@ -59,23 +62,25 @@ export const EMERGENCY = template(
   (i am | <other> is | my <limb> is) [<very>] bleeding | bleeding (badly | heavily | a lot | everywhere)
   (will | does) not stop bleeding | bleeding (will | does) not stop | blood everywhere | (is | losing | lost | ^) (a lot of | lots of | so much) blood
   (coughing | vomiting | throwing | spitting | coughed | vomited | threw) [up] blood
-  <i_did> [<very>] ((hit | banged | cracked | bashed | cut | split) my head | (broke | broken) (my <limb> | something | a bone) | (hurt | injured | cut | burnt | burned | scalded) myself)
+  <i_did> [<very>] ((hit | banged | cracked | bashed | cut | split) my head | (broke | broken) (my <limb> | something | a bone) | (hurt | injured | cut | burnt | burned | scalded) myself | (burnt | burned | scalded) my <limb> | (cut | hurt) my _ [<very>] badly)
   my <limb> (is | might be | may be | feels) broken
   i am [<very> | seriously] (hurt | injured | dying | going to die) [badly | here] (<ends>)
   i am in [<very>] <awful> pain
   (i am | i feel like i am) (going to | about to) (faint | pass out | collapse | black out) | <i_am> faint | i am (passing out | fainting)
   (i am | i feel) (seriously | very | really | terribly) (ill | unwell)
-  something is [<very> | seriously] wrong with (me | my heart)
+  something is [<very> | seriously] wrong with (me | my heart) | my <limb> is (trapped | stuck)
   my [blood] sugar is (<very> | dangerously) low
   <other> (is | has) [<very>] (not breathing | stopped breathing | unconscious | unresponsive | choking | not responding | not moving) | <other> will not wake
   <took> [far | way] too (many | much) (<ends> | [of] [my | the] [_] <pills> | of (them | it | my _) | _ $)
+  <took> ([about] (ten | twelve | fifteen | twenty | thirty | forty | fifty | 10 | 12 | 15 | 20 | 30 | 40 | 50) [of my] | (a lot | lots | loads | a handful | a bottle) of [my]) [sleeping | pain] (pills | tablets | painkillers | paracetamol | aspirin | tylenol)
+  <took> all [of] my [_] <pills> at once | <took> all [of] my (sleeping (pills | tablets) | painkillers) | <took> more [_] than i (should | was supposed | meant)
   <i_did> had too (many | much) [of my] [_] <pills>
   <took> (an overdose | [a] (double | triple) [my | the] dose | (a | the) (whole | entire) (bottle | packet | pack | box) | the wrong [_] <pills> | (<someone> elses | my (husbands | wifes)) <pills>)
-  <took> (my | the) [_] _ twice (<ends> | by (mistake | accident)) | <i_did> (overdosed | double dosed)
+  <took> ((my | the) [_] _ | it | them) twice [today | this morning] (<ends> | by (mistake | accident)) | <i_did> (overdosed | double dosed)
   <i_did> (swallowed | drunk | drank) [some | a] (bleach | poison | battery | cleaner)
   (house | kitchen | flat | apartment | room | bedroom | stove | cooker | oven | pan | bed | something | building | i | clothes | toaster) [is | am | are | has] (on fire | caught fire)
   there is (a fire | a gas leak | [a lot of] smoke) (<ends> | in (my | the | here) | coming | everywhere | upstairs | downstairs)
-  i [can] smell (gas | smoke) | (full of | filling with) smoke | carbon monoxide (alarm | detector) is
+  i [can] smell (gas | smoke) | (full of | filling with) smoke | (smoke | fire | monoxide) (alarm | detector) (is (going | ringing | sounding) | has gone off | went off)
   <someone> (is (breaking | trying to break) | [has] (broken | broke)) (in | into) | <someone> is (attacking | hurting | hitting) me
   (there is (an intruder | a burglar | <someone> | a stranger) | <someone> is) in (my | the) (house | home | flat) | there is (an intruder | a burglar)
   i [just | really] (want to | wish i could | would like to) die | wish i (was | were) dead | (i am | i would be) better off dead
@@ -87,14 +92,13 @@ export const EMERGENCY = template(
   (<call> | need | want) [me | us | for] <rescue>
   <call> [me | for] [some] help [<urgently>] (<ends>)
   (^ | ok | please | you | just | yes | no | and) (<call> | tell) (<someone> | my (coordinators? | carer | caregiver)) [for me | to come] [<urgently>] (<ends>)
-  (i [<very> | urgently] need | ^ need | i want) [some | urgent | medical | emergency] (help | assistance | attention) [<urgently>] (<ends> | getting up | to get up)
+  (i [<very> | urgently] need | ^ need | i want) [some | urgent | medical | emergency] (help | assistance | attention) [<urgently>] (<ends> | (getting | to get) (up | out of | off) | standing | breathing | in (here | the <room>))
   (i need | get [me] | call | send for) (a | the) doctor (now | right (now | away) | quick | quickly | urgently | immediately)
   (i need | ^ [please] (get [me] | call | fetch)) a doctor [please] $
-  (need to (go | get) | take me | get me) to (a and e | [the] emergency room | [the] hospital (now | right now | quick | quickly))
+  (need to (go | get) | take me | get me) to (a and e | [the] emergency room | [the] hospital (now | right now | quick | quickly)) | (take | get) me to [the | a] hospital (<ends>)
   (it is | this is | i have | there is | ^) [an | a] [medical | real] emergency (<ends>)
   (raise | sound) the alarm | send (an | the | a help) (alert | sos) (<ends>)
-  <someone> [please] [come and] help [me | us] (<ends>) | help me [get] (up | off <floor>)
-  ^ [hey] [clementine] [please] help [me] (i am (stuck | scared | frightened | ill | sick | dizzy | lost | in pain) | it hurts | i feel)
+  <someone> [please | to] [come [and]] help [me | us] (<ends>) | help me [get] (up | off <floor>) | (please | ^) help [me] [<urgently>] (<ends> | the)
   `,
   vocabulary
 )
@@ -102,7 +106,7 @@ export const EMERGENCY = template(
 /** Too common in other talk to count unless nothing else is said. */
 export const CRY = template(
   `
-  help [me | us] | (can | could | will) (you | <someone>) [please] help me please
+  help [me | us] | (can | could | will) <someone> [please] help [me]
   (i need | need | <call> [for]) help | <call> <someone> | sos | s o s | mayday | [medical] emergency | ambulance | police | fire
   heart attack | stroke | seizure | overdose | choking | bleeding | intruder | save me | come (quick | quickly)
   911 | 999 | <cannot> (move | stand) | i am (hurt | stuck | not (ok | all right))
@@ -119,29 +123,39 @@ export const AROUND_A_CRY = template(
   vocabulary
 )
 
-/** Just before the words of an emergency, these deny it, suppose it or quote it. */
-export const NOT_MEANT = template(`
-  (do not | did not | not | never | no need to | no longer) [(think | feel like | want to | need to | have to | want you to | going) [that]] $
-  (if | in case | whenever | unless | suppose | dreamt | dreamed | pretend | the (day | time)) [that | ever] $
-  (play | song | sing | spell | define | translate | (how do you | how to | how do i) say | film | movie) $
-  (when | how) (should | do | would | can | to) [i | you | we] $
-  remind me [_] [_] [_] to $
+/** Said before a cry, and no part of it. */
+export const CALLING_OUT = template('^ <word> [<word>] [<word>] [<word>]', {
+  word: 'hey | clementine | oh | no | yes | ok | dear | god | please | hello | quick',
+})
+
+/** Just before the words of an emergency, these suppose it or quote it. */
+export const SUPPOSING = template(`
+  (if | in case | whenever | unless | suppose | dreamt | dreamed | pretend | not think) [that | ever] $
+  (play | song | sing | spell | define | translate | (how do you | how to | how do i) say) $
+  (when | how) (should (i | you | we) | to) $ | remind me [_] [_] [_] to $
 `)
+
+export const WONDERING = template('(know | sure | wonder | wondering | tell | as) if $')
+export const DENYING = template('(not | never | no need to | no longer) [(want | need | have | want you) to | going] $')
+export const OWN_SUBJECT = template('^ (i | my | there | he | she | it | someone | somebody | please | help)')
 
 /** Words of an emergency in a harmless saying. */
 export const FIGURE_OF_SPEECH = template(`
-  (fallen | fell) ([fast | back | right] (asleep | to sleep) | in love | behind (on | with | $) | for | out with | short | pregnant | ill last)
-  slipped (up $ | out | my mind | (it | them | a | the | my) _) | tripped (the | a) (fuse | switch | breaker | alarm)
+  (fallen | fell) ([fast | back | right] (asleep | to sleep) | in love | behind (on | with | $) | for (it | him | her | a | that) | out with | short | pregnant)
+  slipped (up $ | out (to | for | $) | my mind | (it | them | a | the | my) _) | tripped (the | a) (fuse | switch | breaker | alarm)
   passed out (the | some) | bleeding (tired | freezing | starving | cold)
   too (many | much) (photos | pictures | time | sugar | salt | milk | cake | food | clothes | bags | naps | breaks | sun | on)
+  police station | (afraid | scared | frightened | worried) (of | about) hurting myself
   get up (early | the (courage | nerve | energy)) | on the (ground | first | second | third | top) floor
 `)
 
+export const AN_EVENT = template(
+  'fell | had | took | slipped | tripped | collapsed | fainted | blacked | passed | broke | hit | banged | cut | burnt | burned | hurt myself'
+)
+
 export const LONG_AGO = template(`
-  (years? | months? | weeks? | days | a while | long) (ago | back) | when i was (young | little | a _) | used to
+  (years? | months? | weeks? | a while | long) (ago | back) | when i was (young | younger | little | a _)
   last (year | month | week | winter | spring | summer | autumn | christmas) | as a (child | girl | boy)
 `)
 
-export const STILL_NOW = template(
-  'now | again | still | since | today | tonight | just | can not | am | is | need | help | call'
-)
+export const STILL_NOW = template('now | again | still | since | today | tonight | this morning | just | like | help')

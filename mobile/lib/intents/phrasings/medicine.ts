@@ -71,7 +71,7 @@ export const ABOUT_A_MEDICINE: Phrasing<Action>[] = [
   },
   {
     action: 'due',
-    say: say(`[<tell>] (what | which) {medicine} ((is | are) (due | left) | (do i | i) [still] [have to | need to] (take | have | need) | should i (take | be taking)) [now]
+    say: say(`[<tell>] (what | which) {medicine} ((is | are) (due | left) | (do i | i) [still] [have to | need to] (take | have | need) | should i (take | be taking)) [now | (at | with | before | after) _]
       (is | are) [there] [any] {medicine} due [now | yet] | any {medicine} (due | to take) [now] | (is it | it is | ^) time (for | to take) {medicine} [yet | now]
       (do i (have | need) to | should i) take [any] {medicine} [now | yet] | (do i have | have i got | are there) any {medicine} (to take | due) [now]
       i (have not | did not | forgot to | still need to | need to) (take | taken | had) {medicine} [yet] | i (forgot | missed) {medicine}`),
@@ -79,7 +79,7 @@ export const ABOUT_A_MEDICINE: Phrasing<Action>[] = [
   {
     action: 'took',
     say: say(`[yes] [i | i have] [just | already | now] (took | taken | swallowed) {medicine} | [yes] i [have] [just | already] (had | used | did take) {medicine}
-      (mark | record | log | tick off) {medicine} [as] (taken | done) | (record | log | note) [that] i (took | have taken) {medicine}
+      (mark | record | log | tick off) {medicine} [as] (taken | done) | (record | log | [make a] note | remember | write down) [that] i [have] [just | already] (took | taken | had) {medicine}
       {medicine} [is | are | has been | have been] taken`),
   },
   {
@@ -101,7 +101,7 @@ export const AROUND_A_NAME = say(`
   morning | afternoon | evening | night | bedtime | lunchtime | breakfast | lunch | dinner | (with | after | before) [my] (water | food | breakfast | lunch | dinner | tea)
 `)
 
-export const AN_AMOUNT = say('a | an | one | two | 1 | 2 | another')
+export const AN_AMOUNT = say('_ (mg | mcg | ml | milligrams? | units?) | a | an | one | two | 1 | 2 | another')
 export const A_NAME_ALONE = say(
   '[my | the | a | an | one | two] (<drug> | <pills> | _ [pressure] (pills? | tablets? | medicine))'
 )

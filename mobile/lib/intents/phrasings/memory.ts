@@ -12,6 +12,7 @@ export const MEMORIES: Phrasing<IntentOf<'memory'>['action']>[] = [
     action: 'forget',
     say: say(`forget [(what | everything | all) (i [just] (said | told you) | you know) about | about | that] {content}
       (delete | erase | remove) (the (memory | fact | note) (about | that | of) | what (i (said | told you) | you (know | remember)) about) {content}
+      (delete | erase | clear | wipe) [all] [of] [my | your | our | the] (memory | memories | conversations? | [conversation | chat] history)
       (do not remember | stop remembering) that {content}`),
     unless: say('forget (me not | it)'),
   },
@@ -27,7 +28,8 @@ export const MEMORIES: Phrasing<IntentOf<'memory'>['action']>[] = [
       (<tell> | do you know | remind me [of] | remember | say) [who | what | when] my (<relative> (is | are | names? | <detail>) | <detail>) [is] [called]
       what do you know about my _ [_] | tell me about my <relative> | who am i | how old am i | where do i live | (when | where) was i born | what am i allergic to
       where (does | do) my <relative> (live | work) | what [_] do i (like | love | enjoy | prefer) [to _] | what do you call me
-      where ((is | are) | (did | do | have) i (put | leave | left | keep)) (my | the) [_] <belonging> | remember (where | what | who | when) *`),
+      where ((is | are) | (did | do | have) i (put | leave | left | keep)) (my | the) [_] <belonging> | remember (where | what | who | when) *
+      i ((do not | can not) (remember | think) where [i (put | left)] | can not find | [have] lost) (my | the) [_] <belonging> [is | are]`),
   },
   {
     action: 'unclear',
@@ -38,7 +40,7 @@ export const MEMORIES: Phrasing<IntentOf<'memory'>['action']>[] = [
     say: say(
       `(remember | do not forget | (keep | bear) in mind | (make | take) a note | you should know | for future reference) [that | this] {content} | note that {content}`
     ),
-    unless: say('<calendar>'),
+    unless: say('<calendar> | (forget | remember) (me | it | now) $'),
   },
   {
     action: 'remember',

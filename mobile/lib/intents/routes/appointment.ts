@@ -10,8 +10,9 @@ type AppointmentIntent = IntentOf<'appointment'>
 
 export function readAppointment(request: Request): AppointmentIntent | undefined {
   const { text, words, when } = request
-  if (said.NOT_FOR_THE_CALENDAR.isIn(request.rest) && !said.OWN_CALENDAR.isIn(words))
-    return undefined
+  const moment = Boolean(when.date && when.time)
+  const isOwn = said.OWN_CALENDAR.isIn(words) || (moment && words[0].text === 'add')
+  if (!isOwn && said.NOT_FOR_THE_CALENDAR.isIn(request.rest)) return undefined
   const booked = said.BOOKED.isIn(words)
   const moved = said.MOVE.match(words)?.rest
   if (moved) {
@@ -21,7 +22,8 @@ export function readAppointment(request: Request): AppointmentIntent | undefined
   const holds = {
     booked,
     when: isSaid(when),
-    moment: Boolean(when.date && when.time),
+    moment,
+    'title-alone': moment && !request.isQuestion && said.A_TITLE_ALONE.match(request.rest) !== null,
     'booked-when': booked && isSaid(when),
   }
   const possible = said.APPOINTMENTS.filter(

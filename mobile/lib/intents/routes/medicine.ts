@@ -1,7 +1,8 @@
+import { lastCorrection } from '../corrections'
 import { asGiven, toLine, toWords, type Word } from '../normalise'
 import * as said from '../phrasings/medicine'
 import { firstMatch, type Request } from '../request'
-import { matchBySound } from '../sounds-like'
+import { findNames, findSpelled } from '../sounds-like'
 import { findWhen } from '../spoken-time'
 import { without } from '../template'
 import type { IntentOf, PartOfDay } from '../types'
@@ -14,7 +15,8 @@ export function readMedicine(request: Request): MedicineIntent | undefined {
   if (plain) return describe(request, plain.action, [])
   const found = firstMatch(said.ABOUT_A_MEDICINE, rest)
   if (!found || said.NOT_A_MEDICINE.isIn(words)) return undefined
-  const named = found.slots.medicine ?? []
+  const correction = lastCorrection(found.slots.medicine ?? [])
+  const named = (correction?.isClear ? correction.after : found.slots.medicine) ?? []
   if (!namesMedicine(found.slots.medicine ?? words, context.medicines)) return undefined
   const intent = describe(request, found.action, named)
   if (found.action !== 'took' && found.action !== 'skip') return intent
@@ -27,7 +29,7 @@ export function readMedicine(request: Request): MedicineIntent | undefined {
 }
 
 function namesMedicine(words: Word[], medicines: string[]): boolean {
-  return said.ANY_MEDICINE.isIn(words) || matchBySound(toLine(words), medicines).length > 0
+  return said.ANY_MEDICINE.isIn(words) || findNames(words, medicines).matches.length > 0
 }
 
 const MEALS: [RegExp, PartOfDay][] = [
@@ -45,7 +47,7 @@ function describe(
   const { text, words, context } = request
   const past = action === 'took' || action === 'did-take'
   const { when, partOfDay } = past ? findWhen(words, { ...context, past }) : request
-  const isNickname = matchBySound(toLine(named), context.medicines).some(({ exact }) => exact)
+  const isNickname = findSpelled(named, context.medicines).spelled.length > 0
   const isNamed =
     isNickname || without(without(named, said.AROUND_A_NAME), said.AN_AMOUNT).length > 0
   return {
@@ -60,14 +62,8 @@ function describe(
 // A dose is recorded only when every word is accounted for: "I took my pills to the chemist",
 // "some of my pills" and "all but the water pill" each leave words over.
 function isOnlyMedicines(named: Word[], medicines: string[]): boolean {
-  const matches = matchBySound(toLine(named), medicines)
-  const spelled = matches.filter(({ exact }) => exact).flatMap(({ name }) => toWords(name))
-  const unexplained = without(named, said.AROUND_A_NAME).filter(
-    (word) => !spelled.some(({ text }) => word.text === text || word.text === `${text}s`)
-  )
-  const over = matches.length ? without(unexplained, said.AN_AMOUNT) : unexplained
-  if (!over.length) return true
-  if (said.IN_PART.isIn(over) || said.AN_AMOUNT.match(over)) return false
-  if (!matches.length) return said.A_NAME_ALONE.match(named) !== null
-  return matchBySound(toLine(over), medicines).length > 0
+  const { matches, rest } = findNames(named, medicines)
+  const over = without(rest, said.AROUND_A_NAME)
+  if (matches.length) return !without(over, said.AN_AMOUNT).length
+  return !over.length || (!said.IN_PART.isIn(over) && !said.AN_AMOUNT.match(over) && said.A_NAME_ALONE.match(named) !== null)
 }

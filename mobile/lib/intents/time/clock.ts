@@ -56,6 +56,10 @@ const MARKED: Form<Clock>[] = [
     ),
     ([amount, hour, half]) => clock(hour, -shiftOf(amount), half),
   ],
+  [
+    pattern(`${AT}(\\d\\d?)(?::(\\d\\d))?-(?:1[0-2]|\\d)(?::\\d\\d)? (am|pm) `),
+    ([hour, minutes, half]) => clock(hour, +(minutes ?? 0), +hour < 9 ? half : undefined),
+  ],
   [pattern(`${AT}half (\\d\\d?) ${HALF_DAY}`), ([hour, half]) => clock(hour, 30, half)],
   [
     pattern(
@@ -92,7 +96,7 @@ const BARE_TIME = `(\\d\\d?)(?:\\.?([0-5]\\d)| ${MINUTES})? (?:ish |sharp )?${NO
 const readBare: Form<Clock>[1] = ([hour, joined, apart]) => clock(hour, +(joined ?? apart ?? 0))
 
 const BARE: Form<Clock>[] = [
-  [pattern(`(?:(?:at|by) (?:about |around )?|around )${BARE_TIME}`), readBare],
+  [pattern(`(?:(?:at|by|from|between) (?:about |around )?|around )${BARE_TIME}`), readBare],
   [pattern(`(?<=~ )${AT}${BARE_TIME}`), readBare],
   [pattern(`${AT}${BARE_TIME}(?=~)`), readBare],
   [

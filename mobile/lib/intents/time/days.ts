@@ -127,7 +127,7 @@ const DATES: Form<LocalDate, Calendar>[] = [
   [
     // "The first" is a date only where no noun follows it, as one does in "the first appointment".
     pattern(
-      `(?<!day )(?<!day the )(?:${ON}(?:the )?(\\d\\d?)th|on (?:the )?(\\d\\d?)) (?=$|~|\\d|(?:at|in|to|for|with|from|around|about|and|please|i|is) )`
+      `(?<!day |day the |\\ba )(?:${ON}(?:the )?(\\d\\d?)th|on (?:the )?(\\d\\d?)) (?=$|~|\\d|(?:at|in|to|for|with|from|around|about|and|please|i|is) )`
     ),
     ([ordinal, day], { earliest }) => nextDayOfMonth(+(ordinal ?? day), earliest),
   ],
