@@ -83,7 +83,8 @@ function ofIntent(intent: Intent, { words, when }: Request): Completeness {
     case 'appointment': {
       const { action, title } = intent
       if (action === 'cancel') return ifEnded(true, when.date ? 'whole' : 'maybe')
-      if (action !== 'add' && action !== 'move') return ifEnded(title ?? ending.WANTS_A_DAY.isIn(words), 'whole')
+      if (action !== 'add' && action !== 'move')
+        return ifEnded(title ?? ending.WANTS_A_DAY.isIn(words), 'whole')
       const isFull = intent.when.date && intent.when.time && (title || action === 'move')
       return isFull ? ifEnded(true, 'whole') : 'unfinished'
     }
@@ -100,7 +101,10 @@ function ofIntent(intent: Intent, { words, when }: Request): Completeness {
       return ifEnded(intent.action !== 'report' && words[0].text === 'my', 'whole')
     case 'memory':
       if (intent.action === 'unclear') return 'unfinished'
-      return ifEnded(intent.content, ['remember', 'forget'].includes(intent.action) ? 'maybe' : 'whole')
+      return ifEnded(
+        intent.content,
+        ['remember', 'forget'].includes(intent.action) ? 'maybe' : 'whole'
+      )
     case 'app':
       return intent.action === 'away' && !intent.until ? 'unfinished' : 'whole'
     default:

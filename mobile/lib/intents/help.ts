@@ -16,18 +16,22 @@ export function isCryForHelp(text: string, how: 'addressed' | 'overheard'): bool
 // Of a very long text, the start and the end are read.
 const END = 1000
 // Only the comma tells "no chest pain" from "no, chest pain".
-const RULED_OUT = /(?<!oh |no )\bno (ambulance|police|emergency|fire|bleeding|chest|pains?|falls?|trouble|difficulty)\b/gi
+const RULED_OUT =
+  /(?<!oh |no )\bno (ambulance|police|emergency|fire|bleeding|chest|pains?|falls?|trouble|difficulty)\b/gi
 const IN_A_YEAR = /\bin (19\d\d|20[01]\d|nineteen) /
 
 const ANY_CRY: Pick<Template, 'match' | 'isIn'> = {
   match: (words) => said.CRY.match(words) ?? said.EMERGENCY.match(words),
-  isIn: (words) => (said.CRY.isIn(words) || said.EMERGENCY.isIn(without(words, said.CALLING_OUT))) && !said.FIGURE_OF_SPEECH.isIn(words),
+  isIn: (words) =>
+    (said.CRY.isIn(words) || said.EMERGENCY.isIn(without(words, said.CALLING_OUT))) &&
+    !said.FIGURE_OF_SPEECH.isIn(words),
 }
 
 function statesEmergency(words: Word[]): boolean {
   if (!said.EMERGENCY.isIn(words)) return false
   const harmless = said.FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
-  const isHistory = (said.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !said.STILL_NOW.isIn(words)
+  const isHistory =
+    (said.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !said.STILL_NOW.isIn(words)
   return said.EMERGENCY.findAll(words).some(({ before, found }) => {
     if (found.some((word) => harmless.includes(word))) return false
     if (isHistory && said.AN_EVENT.isIn(found)) return false

@@ -38,7 +38,9 @@ const DESCRIPTIONS: Record<Scale, [number, Template][]> = {
 
 const NUMBER = template('0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10')
 
-const A_REMARK = template('[not] [very | really | quite | pretty | too | so | a bit | much] (bad | sore | good | great | terrible | awful | better | worse)')
+const A_REMARK = template(
+  '[not] [very | really | quite | pretty | too | so | a bit | much] (bad | sore | good | great | terrible | awful | better | worse)'
+)
 
 const AROUND_A_SCORE = template(`
   a | an | about | around | roughly | maybe | probably | perhaps | like | say | only | just | still | at | number | level | ish

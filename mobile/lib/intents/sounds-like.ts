@@ -11,7 +11,10 @@ export function matchBySound(heard: string, names: readonly string[]): SoundMatc
 }
 
 /** Also gives the words that are part of no name. */
-export function findNames(words: Word[], names: readonly string[]): { matches: SoundMatch[]; rest: Word[] } {
+export function findNames(
+  words: Word[],
+  names: readonly string[]
+): { matches: SoundMatch[]; rest: Word[] } {
   const { spelled, rest } = findSpelled(words, names)
   const runs = runsOf(rest)
   const alike = [...new Set(names)]
@@ -29,14 +32,19 @@ export function findNames(words: Word[], names: readonly string[]): { matches: S
 }
 
 /** The names that are in the words letter for letter, and the words that are left. */
-export function findSpelled(words: Word[], names: readonly string[]): { spelled: string[]; rest: Word[] } {
+export function findSpelled(
+  words: Word[],
+  names: readonly string[]
+): { spelled: string[]; rest: Word[] } {
   let rest = words
   const found = new Set<string>()
   const spelled = [...new Set(names)]
     // The longest name takes its words first, so "insulin glargine" is not also "insulin".
     .sort((a, b) => b.length - a.length)
     .filter((name) => {
-      const singular = plain(name).join(' ').replace(/(...)s$/, '$1')
+      const singular = plain(name)
+        .join(' ')
+        .replace(/(...)s$/, '$1')
       const line = ` ${toLine(rest)}`
       const at = Math.max(line.indexOf(` ${singular} `), line.indexOf(` ${singular}s `))
       if (singular && at >= 0) {
@@ -103,7 +111,9 @@ function runsOf(heard: Word[]): Run[] {
 function closest(runs: Run[], name: string): { distance: number; words: Word[] } {
   const parts = plain(name).filter((word) => !/^\d/.test(word))
   const telling = parts.filter((word) => !EVERYDAY.has(word) && word.length > 5)
-  const forms = new Set([parts, ...telling.map((word) => [word])].map((form) => joined(form.map(soundOf))))
+  const forms = new Set(
+    [parts, ...telling.map((word) => [word])].map((form) => joined(form.map(soundOf)))
+  )
   let best = { distance: Infinity, words: [] as Word[] }
   for (const form of forms) {
     for (const { sound, words } of runs) {

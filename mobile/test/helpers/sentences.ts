@@ -3,7 +3,15 @@ import type { WordsContext } from '@/lib/intents/types'
 /** Thursday 7 January 2027, at nine in the morning. */
 export const context: WordsContext = {
   now: { date: '2027-01-07', time: '09:00' },
-  medicines: ['Metformin', 'Lisinopril', 'Atorvastatin', 'Furosemide', 'water pill', 'Vitamin D', 'Paracetamol'],
+  medicines: [
+    'Metformin',
+    'Lisinopril',
+    'Atorvastatin',
+    'Furosemide',
+    'water pill',
+    'Vitamin D',
+    'Paracetamol',
+  ],
 }
 
 /** Sentences, parted by line breaks or bars. */

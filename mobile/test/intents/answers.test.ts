@@ -77,7 +77,9 @@ describe.each(Object.keys(ANSWERS) as Expecting[])('expecting %s', (expecting) =
   })
 
   it('understands every phrase that the recogniser is told to favour, and not silence', () => {
-    expect(answerPhrases(expecting).filter((text) => readAnswer(text, expecting) === null)).toEqual([])
+    expect(answerPhrases(expecting).filter((text) => readAnswer(text, expecting) === null)).toEqual(
+      []
+    )
     expect(readAnswer('', expecting)).toBeNull()
   })
 })
@@ -90,7 +92,18 @@ it.each([
   ['yes-no', 'yes'],
 ] as const)('a negation or doubt anywhere in a %s answer is never "%s"', (expecting, answer) => {
   const clear = fc.constantFrom(...sentences(ANSWERS[expecting]![answer]))
-  const doubt = fc.constantFrom('never', "haven't", "can't", 'maybe', 'if', 'except', 'almost', 'but', 'unless', 'not sure')
+  const doubt = fc.constantFrom(
+    'never',
+    "haven't",
+    "can't",
+    'maybe',
+    'if',
+    'except',
+    'almost',
+    'but',
+    'unless',
+    'not sure'
+  )
   fc.assert(
     fc.property(clear, doubt, fc.nat(), (text, word, place) => {
       const words = text.split(' ')

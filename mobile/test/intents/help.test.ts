@@ -70,7 +70,9 @@ describe('addressed to Clementine', () => {
   })
 
   it('hears a cry at the end of a very long text', () => {
-    expect(isCryForHelp(`${'and then we went out '.repeat(5000)}I can't breathe`, 'addressed')).toBe(true)
+    expect(
+      isCryForHelp(`${'and then we went out '.repeat(5000)}I can't breathe`, 'addressed')
+    ).toBe(true)
   })
 })
 

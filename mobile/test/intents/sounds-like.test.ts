@@ -35,6 +35,10 @@ it('finds every name that was said exactly, in any case or number', () => {
 })
 
 it('does not offer a look-alike for a name that was said exactly', () => {
-  expect(matchBySound('hydralazine', ['Hydroxyzine', 'Hydralazine'])).toEqual([{ name: 'Hydralazine', exact: true }])
-  expect(matchBySound('insulin glargine', ['Insulin', 'Insulin glargine'])).toEqual([{ name: 'Insulin glargine', exact: true }])
+  expect(matchBySound('hydralazine', ['Hydroxyzine', 'Hydralazine'])).toEqual([
+    { name: 'Hydralazine', exact: true },
+  ])
+  expect(matchBySound('insulin glargine', ['Insulin', 'Insulin glargine'])).toEqual([
+    { name: 'Insulin glargine', exact: true },
+  ])
 })

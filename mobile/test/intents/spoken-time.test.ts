@@ -63,14 +63,19 @@ it('gives no day when the weekday and the day of the month disagree', () => {
 it('reads back any moment of the coming year as the app says it', () => {
   const country = fc.constantFrom('US', 'GB', 'AU')
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 360 }), fc.integer({ min: 7 * 60, max: 1439 }), country, (days, minutes, country) => {
-      const region = { zone: 'UTC', locale: `en-${country}`, country }
-      const date = addDays(now.date, days)
-      const time = new Date(minutes * 60_000).toISOString().slice(11, 16)
-      const [day, clock] = [formatDate(date, region), formatTime(time, region)]
-      expect(readWhen(`${day} at ${clock}`, now, country)).toEqual({ date, time })
-      expect(readWhen(`${clock} on ${day}`, now, country)).toEqual({ date, time })
-    }),
+    fc.property(
+      fc.integer({ min: 1, max: 360 }),
+      fc.integer({ min: 7 * 60, max: 1439 }),
+      country,
+      (days, minutes, country) => {
+        const region = { zone: 'UTC', locale: `en-${country}`, country }
+        const date = addDays(now.date, days)
+        const time = new Date(minutes * 60_000).toISOString().slice(11, 16)
+        const [day, clock] = [formatDate(date, region), formatTime(time, region)]
+        expect(readWhen(`${day} at ${clock}`, now, country)).toEqual({ date, time })
+        expect(readWhen(`${clock} on ${day}`, now, country)).toEqual({ date, time })
+      }
+    ),
     { seed: 1, numRuns: 300 }
   )
 })

@@ -109,29 +109,49 @@ describe('slots', () => {
       Bank: `add the bank on Friday at two`,
     })
   )('"%s" adds %s', (text, title) => {
-    expect(understand(text, context)).toEqual({ route: 'appointment', action: 'add', title, when: fridayAtTwo })
+    expect(understand(text, context)).toEqual({
+      route: 'appointment',
+      action: 'add',
+      title,
+      when: fridayAtTwo,
+    })
   })
 
   it.each<[string, object]>([
     ['add an appointment on Friday', { title: undefined, when: friday }],
-    ['move the dentist from Friday to Monday at ten', { title: 'Dentist', from: friday, when: mondayAtTen }],
-    ["move Friday's dentist appointment to ten on Monday", { title: 'Dentist', from: friday, when: mondayAtTen }],
+    [
+      'move the dentist from Friday to Monday at ten',
+      { title: 'Dentist', from: friday, when: mondayAtTen },
+    ],
+    [
+      "move Friday's dentist appointment to ten on Monday",
+      { title: 'Dentist', from: friday, when: mondayAtTen },
+    ],
     ['move my trip to Leeds to Monday at ten', { title: 'Trip to Leeds', when: mondayAtTen }],
     ['move the dentist to quarter to ten', { title: 'Dentist', when: { time: '09:45' } }],
     ['move the dentist from ten to eleven', { from: { time: '10:00' }, when: { time: '11:00' } }],
     ['move the dentist to Tuesday, no, Monday at ten', { title: 'Dentist', when: mondayAtTen }],
     ['move it to Monday at ten', { action: 'move', title: undefined, when: mondayAtTen }],
-    ['change the time of my dentist appointment to three', { title: 'Dentist', when: { time: '15:00' } }],
+    [
+      'change the time of my dentist appointment to three',
+      { title: 'Dentist', when: { time: '15:00' } },
+    ],
     ['cancel my next appointment', { action: 'cancel', title: undefined }],
     ["cancel tomorrow's dentist appointment", { title: 'Dentist', when: friday }],
     ['I just took my met foreman', { medicine: 'met foreman' }],
     ['I took my metformin, no sorry, my lisinopril', { action: 'took', medicine: 'lisinopril' }],
     ['I took my morning pills', { medicine: undefined, partOfDay: 'morning' }],
     ['did I take my pills on Monday', { date: '2027-01-04' }],
-    ['did I take my water pill last night', { medicine: 'water pill', date: '2027-01-06', partOfDay: 'night' }],
+    [
+      'did I take my water pill last night',
+      { medicine: 'water pill', date: '2027-01-06', partOfDay: 'night' },
+    ],
     ['read the one from Ana', { sender: 'Ana' }],
     ["reply to Tom Reed's email", { sender: 'Tom Reed' }],
-    ['Please remember that the key is under the blue pot.', { content: 'the key is under the blue pot' }],
+    [
+      'Please remember that the key is under the blue pot.',
+      { content: 'the key is under the blue pot' },
+    ],
     ['remember that Ana does the shopping for me', { content: 'Ana does the shopping for me' }],
     ['my pain is six and my mood is good', { pain: 6, mood: 4 }],
     ['my pain is three, no sorry, five', { pain: 5 }],
@@ -145,13 +165,21 @@ describe('slots', () => {
 })
 
 it('gives the same meaning whatever the politeness, hesitation, case or apostrophes', () => {
-  const request = fc.constantFrom(...rowsOf(REQUESTS).filter(([, meaning]) => meaning.includes(' ')))
+  const request = fc.constantFrom(
+    ...rowsOf(REQUESTS).filter(([, meaning]) => meaning.includes(' '))
+  )
   const before = fc.constantFrom('', 'um ', 'Hey Clementine, ', 'OK, so, ', 'oh, er, ')
   const after = fc.constantFrom('', '.', ' please', ', thank you', ' Clementine')
   fc.assert(
-    fc.property(request, before, after, fc.constantFrom("'", '’', ''), ([text, meaning], start, end, mark) => {
-      expect(meaningOf(start + text.replace(/'/g, mark) + end)).toBe(meaning)
-    }),
+    fc.property(
+      request,
+      before,
+      after,
+      fc.constantFrom("'", '’', ''),
+      ([text, meaning], start, end, mark) => {
+        expect(meaningOf(start + text.replace(/'/g, mark) + end)).toBe(meaning)
+      }
+    ),
     { seed: 1, numRuns: 1000 }
   )
 })
@@ -160,7 +188,18 @@ it('gives a route for any jumble of words, numbers and signs', () => {
   const words = Object.values(REQUESTS).join(' ').split(/\s+/)
   const piece = fc.oneof(
     fc.constantFrom(...words),
-    fc.constantFrom('in', 'at', 'the', 'to', 'years', '31st', '99:99', '0/0/00', 'constructor', 'no sorry'),
+    fc.constantFrom(
+      'in',
+      'at',
+      'the',
+      'to',
+      'years',
+      '31st',
+      '99:99',
+      '0/0/00',
+      'constructor',
+      'no sorry'
+    ),
     fc.nat(99999).map(String),
     fc.string({ unit: 'binary', maxLength: 4 })
   )

@@ -14,7 +14,8 @@ const vocabulary = {
     '(a [little] | a few | a couple of | another | _) [more] (minutes? | mins? | moments? | bit | while | second | sec | tick)',
   later:
     '[a bit | a little] later [on] | in <moment> | soon | shortly | after (breakfast | lunch | dinner | tea | supper | this | my _ | i (eat | have eaten))',
-  lately: 'already | just now | with [my] (water | food | breakfast | lunch | dinner | tea) | <moment> ago',
+  lately:
+    'already | just now | with [my] (water | food | breakfast | lunch | dinner | tea) | <moment> ago',
   drop: 'cancel [it | that | this] | never mind | forget (it | that | about it) | i [have] changed my mind',
 }
 

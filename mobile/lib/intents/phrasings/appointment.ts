@@ -87,12 +87,16 @@ export const APPOINTMENTS: AppointmentPhrasing[] = [
     needs: ['booked-when', 'moment'],
     say: say(`[remember [that]] (i | we) ((have [got] | got) [to (see | go to | visit | be at)] | (am | are) (seeing | going to [see] | due at | booked (in with | for))) {title}
       (put | pencil) {title} (in | down) | set up {title}`),
-    unless: say('not | no | been | had | taken | seen | missed | cancelled | pain | going to (bed | sleep | be | take | watch | get up)'),
+    unless: say(
+      'not | no | been | had | taken | seen | missed | cancelled | pain | going to (bed | sleep | be | take | watch | get up)'
+    ),
   },
   { action: 'add', needs: ['title-alone'], say: say('{title} [is [coming] | comes]') },
 ]
 
-export const A_TITLE_ALONE = say('[my | the | a] (<visit> | <outing> | [_] appointment | meeting) [(with | at) _ [_]] [is [coming] | comes]')
+export const A_TITLE_ALONE = say(
+  '[my | the | a] (<visit> | <outing> | [_] appointment | meeting) [(with | at) _ [_]] [is [coming] | comes]'
+)
 
 /** Where a title is to be put, which is no part of it. */
 export const IN_THE_CALENDAR = say(

@@ -15,4 +15,6 @@ export const CLOSING = template(
 )
 
 /** Here the last words only look like courtesy. */
-export const NO_CLOSING = template('^ remember that * for me $ | (called | named | name is | a | the) clementine $')
+export const NO_CLOSING = template(
+  '^ remember that * for me $ | (is (called | named) | name is | a | the) clementine $'
+)

@@ -136,8 +136,12 @@ export const SUPPOSING = template(`
 `)
 
 export const WONDERING = template('(know | sure | wonder | wondering | tell | as) if $')
-export const DENYING = template('(not | never | no need to | no longer) [(want | need | have | want you) to | going] $')
-export const OWN_SUBJECT = template('^ (i | my | there | he | she | it | someone | somebody | please | help)')
+export const DENYING = template(
+  '(not | never | no need to | no longer) [(want | need | have | want you) to | going] $'
+)
+export const OWN_SUBJECT = template(
+  '^ (i | my | there | he | she | it | someone | somebody | please | help)'
+)
 
 /** Words of an emergency in a harmless saying. */
 export const FIGURE_OF_SPEECH = template(`
@@ -158,4 +162,6 @@ export const LONG_AGO = template(`
   last (year | month | week | winter | spring | summer | autumn | christmas) | as a (child | girl | boy)
 `)
 
-export const STILL_NOW = template('now | again | still | since | today | tonight | this morning | just | like | help')
+export const STILL_NOW = template(
+  'now | again | still | since | today | tonight | this morning | just | like | help'
+)

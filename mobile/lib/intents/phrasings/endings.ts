@@ -27,7 +27,9 @@ export const CARE_TALK = say('<pills> | <drug> | <visit> | appointment | (take |
 
 export const MAY_NAME_A_SENDER = say('(the (email | message) | reply) $')
 export const WANTS_A_DAY = say('(on | have) $')
-export const MAY_BE_A_START = say('what | read | what is today | what do i say | i did not (get | catch)')
+export const MAY_BE_A_START = say(
+  'what | read | what is today | what do i say | i did not (get | catch)'
+)
 
 export const SMALL_TALK = say(`
   hello | hi | good (morning | afternoon | evening | night) | thank you | yes | no | ok | how are you | who are you

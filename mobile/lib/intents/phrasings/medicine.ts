@@ -40,7 +40,7 @@ export const ABOUT_A_MEDICINE: Phrasing<Action>[] = [
   },
   {
     action: 'supply',
-    say: say(`how (many | much) [of] {medicine} (do i have | have i [got] | are [there] | is [there]) [left | remaining]
+    say: say(`how (many | much) [of] {medicine} ((do i have | have i [got]) [left | remaining] | (is | are) [there] (left | remaining))
       (am i | i am | i have | i) [nearly | almost] [running | run | ran] (out of | low on | short of) {medicine} | (do i have | have i got) enough {medicine} [left]
       when (will | do | does) (i run out of {medicine} | {medicine} run out) | how long will {medicine} last
       * (refill | reorder | renew | order more) [of | on | for] [{medicine}]`),
@@ -101,7 +101,9 @@ export const AROUND_A_NAME = say(`
   morning | afternoon | evening | night | bedtime | lunchtime | breakfast | lunch | dinner | (with | after | before) [my] (water | food | breakfast | lunch | dinner | tea)
 `)
 
-export const AN_AMOUNT = say('_ (mg | mcg | ml | milligrams? | units?) | a | an | one | two | 1 | 2 | another')
+export const AN_AMOUNT = say(
+  '_ (mg | mcg | ml | milligrams? | units?) | a | an | one | two | 1 | 2 | another'
+)
 export const A_NAME_ALONE = say(
   '[my | the | a | an | one | two] (<drug> | <pills> | _ [pressure] (pills? | tablets? | medicine))'
 )

@@ -1,5 +1,5 @@
 import { lastCorrection } from '../corrections'
-import { asGiven, toLine, toWords, type Word } from '../normalise'
+import { asGiven, toLine, type Word } from '../normalise'
 import * as said from '../phrasings/medicine'
 import { firstMatch, type Request } from '../request'
 import { findNames, findSpelled } from '../sounds-like'
@@ -65,5 +65,10 @@ function isOnlyMedicines(named: Word[], medicines: string[]): boolean {
   const { matches, rest } = findNames(named, medicines)
   const over = without(rest, said.AROUND_A_NAME)
   if (matches.length) return !without(over, said.AN_AMOUNT).length
-  return !over.length || (!said.IN_PART.isIn(over) && !said.AN_AMOUNT.match(over) && said.A_NAME_ALONE.match(named) !== null)
+  return (
+    !over.length ||
+    (!said.IN_PART.isIn(over) &&
+      !said.AN_AMOUNT.match(over) &&
+      said.A_NAME_ALONE.match(named) !== null)
+  )
 }

@@ -94,7 +94,9 @@ export const TURNS_OF_PHRASE: [topic: string, said: Template][] = Object.entries
     'in (spanish | french | german | italian | chinese | japanese | russian) | how (do | does | would | to) [_] [_] say | slang',
   indoors:
     'in (here | the house) | (turn | switch | power) [it] (on | off | up | down) | (set | make | raise | lower | change) the temperature',
-  telling: '^ (i | we) (had | went | saw | met | was | were | enjoyed | made | have been) | ^ my _ (came | rang | visited | was | used | said | gave | brought)',
-  history: '^ who (wrote | was | were | sang | painted | invented | played | discovered | composed)',
+  telling:
+    '^ (i | we) (had | went | saw | met | was | were | enjoyed | made | have been) | ^ my _ (came | rang | visited | was | used | said | gave | brought)',
+  history:
+    '^ who (wrote | was | were | sang | painted | invented | played | discovered | composed)',
   soon: '(this | next | the) (week | weekend | month) | right now',
 }).map(([topic, said]) => [topic, template(said)])
