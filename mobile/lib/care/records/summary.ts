@@ -34,7 +34,7 @@ export async function readSummary(care: Care): Promise<Summary> {
     medicines: medicines
       .filter(({ endDate }) => !endDate || endDate >= toLocal(from, region.zone).date)
       .map((medicine) => {
-        const percent = compliance(doses, medicine.id, from)
+        const percent = compliance(doses, medicine.id, now, PERIOD_MS)
         const taken = doses.filter(
           (dose) => dose.medicineId === medicine.id && dose.status === 'taken'
         ).length
