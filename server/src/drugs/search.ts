@@ -1,6 +1,6 @@
 import type { DrugName } from '@clementine/contract/drugs'
 import { distance } from 'fastest-levenshtein'
-import rows from './drug-names.json'
+import rows from './drug-names.json' with { type: 'json' }
 
 /**
  * Misspellings are offered only when nothing is spelled as typed. Many medicines differ by two
@@ -64,14 +64,15 @@ function resembling(typed: string): Entry[] {
   const heard = soundOf(typed)
   const allowed = Math.min(Math.floor(heard.length / 3), 3)
   if (heard.length < 4) return []
-  return ENTRIES.map((entry) => ({
-    entry,
-    // An unfinished name counts for a little less than a whole one.
-    slips: Math.min(
-      distance(heard, entry.sound),
-      distance(heard, entry.sound.slice(0, heard.length)) + 0.5
-    ),
-  }))
+  return ENTRIES.filter(({ sound }) => sound.length >= heard.length - allowed)
+    .map((entry) => ({
+      entry,
+      // An unfinished name counts for a little less than a whole one.
+      slips: Math.min(
+        distance(heard, entry.sound),
+        distance(heard, entry.sound.slice(0, heard.length)) + 0.5
+      ),
+    }))
     .filter(({ slips }) => Math.floor(slips) <= allowed)
     .sort((a, b) => a.slips - b.slips)
     .filter(({ slips }, _, [best]) => slips < best.slips + 2)

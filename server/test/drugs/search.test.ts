@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import rows from '../../src/drugs/drug-names.json'
+import rows from '../../src/drugs/drug-names.json' with { type: 'json' }
 import { searchDrugs } from '../../src/drugs/search'
 
 const names = (text: string) => searchDrugs(text).map(({ name }) => name)
