@@ -5,19 +5,20 @@ export function packKeywords(words: string[]): string {
   return ` ${words.join(' ')} `
 }
 
-/** How many of `words` the row has. */
-export function countMatches(column: Column, words: string[]): SQL<number> {
-  const tests = words
-    .slice(0, MOST_WORDS)
-    .map((word) => sql`(instr(${column}, ${` ${word} `}) > 0)`)
-  return sql<number>`(${sql.join([sql`0 + 0`, ...tests], sql` + `)})`
+/** One test for each of `words`, which hold only letters and digits. */
+export function keywordTests(column: Column, words: string[]): SQL[] {
+  return words.slice(0, MOST_WORDS).map((word) => {
+    // The first pattern is only for speed: GLOB would otherwise stop at every space.
+    return sql`(${column} GLOB ${`*${word} *`} AND ${column} GLOB ${`* ${word} *`})`
+  })
 }
 
 /** A word typed in a search box, perhaps not yet finished, with the keyword that it gives. */
 export type SearchWord = { typed: string; keyword?: string }
 
+/** With `keywords`, "mum" also finds "mother", and "zoe" finds "Zoë". */
 export function matchesSearch(
-  table: { text: Column; keywords: Column },
+  table: { text: Column; keywords?: Column },
   words: SearchWord[]
 ): SQL | undefined {
   return and(
@@ -26,7 +27,7 @@ export function matchesSearch(
       .map(({ typed, keyword }) =>
         or(
           like(table.text, `%${typed}%`),
-          keyword ? like(table.keywords, `%${keyword}%`) : undefined
+          keyword && table.keywords ? like(table.keywords, `%${keyword}%`) : undefined
         )
       )
   )

@@ -1,6 +1,6 @@
-import { and, count, desc, eq, gt, sql } from 'drizzle-orm'
+import { and, count, desc, eq, or, sql } from 'drizzle-orm'
 import type { Queries } from './connection'
-import { countMatches, matchesSearch, type SearchWord } from './keywords'
+import { keywordTests, matchesSearch, type SearchWord } from './keywords'
 import { memories, type Memory, type MemoryKind } from './schema/memory'
 
 export async function insertMemory(db: Queries, memory: Memory): Promise<void> {
@@ -48,12 +48,16 @@ export function listRelatedMemories(
   words: string[],
   limit: number = 200
 ): Promise<Memory[]> {
-  const matches = countMatches(memories.keywords, words)
+  const tests = keywordTests(memories.keywords, words)
   return db
     .select()
     .from(memories)
-    .where(gt(matches, 0))
-    .orderBy(desc(matches), sql`length(${memories.keywords})`, newestFirst)
+    .where(or(...tests) ?? sql`0`)
+    .orderBy(
+      desc(sql.join([sql`0 + 0`, ...tests], sql` + `)),
+      sql`length(${memories.keywords})`,
+      newestFirst
+    )
     .limit(limit)
 }
 

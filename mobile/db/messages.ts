@@ -1,6 +1,6 @@
 import { and, desc, eq, ne, or, sql, type SQL } from 'drizzle-orm'
 import type { Queries } from './connection'
-import { countMatches, matchesSearch, type SearchWord } from './keywords'
+import { keywordTests, matchesSearch, type SearchWord } from './keywords'
 import { messages, type Message } from './schema/memory'
 
 export async function insertMessage(db: Queries, message: Message): Promise<void> {
@@ -16,7 +16,7 @@ export function listMessages(
   return db
     .select()
     .from(messages)
-    .where(matchesSearch(messages, search))
+    .where(matchesSearch({ text: messages.text }, search))
     .orderBy(newestFirst)
     .limit(limit)
 }
@@ -44,7 +44,7 @@ export async function withholdMessages(
   await db
     .update(messages)
     .set({ withheld: true })
-    .where(or(inExchange(id), sql`${countMatches(messages.keywords, words)} > 0`))
+    .where(and(openToModels, or(inExchange(id), ...keywordTests(messages.keywords, words))))
 }
 
 /** Deletes the exchange that `id` began, and every message with all of `words`. */
@@ -53,8 +53,10 @@ export async function deleteMessages(
   id: string | null,
   words: string[]
 ): Promise<void> {
-  const repeats = eq(countMatches(messages.keywords, words), Math.max(words.length, 1))
-  await db.delete(messages).where(or(inExchange(id), repeats))
+  const repeats = and(...keywordTests(messages.keywords, words)) ?? sql`0`
+  // One word, such as the person's name, also turns up in messages that repeat nothing.
+  const scope = words.length === 1 ? eq(messages.route, 'memory') : undefined
+  await db.delete(messages).where(or(inExchange(id), and(repeats, scope)))
 }
 
 export async function deleteAllMessages(db: Queries): Promise<void> {

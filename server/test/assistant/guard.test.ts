@@ -4,7 +4,7 @@ import { startAssistant } from '../helpers/assistant'
 import { streams } from '../helpers/providers'
 
 async function spokenFor(reply: string, question = 'Hello') {
-  const { ask } = await startAssistant({ llama: streams(reply.split(/(?= )/)) })
+  const { ask } = await startAssistant({ llama: streams(reply.split(/(?= )|(?<=\.)/)) })
   return (await ask({ question })).said
 }
 
@@ -20,6 +20,8 @@ test.each([
     'See [the recipe](https://a.example/x) [1]. It is at https://a.example/tea.',
     'See the recipe. It is.',
   ],
+  ['Ask Dr. Lee. She knows.', 'Ask Dr. Lee. She knows.'],
+  ['It comes from news.example today.', 'It comes from news.example today.'],
   ['3 * 4 is 12, and 2.5 is less.', '3 times 4 is 12, and 2.5 is less.'],
   [
     "How lovely. I'll remember that. Is she well?",

@@ -116,7 +116,7 @@ test('only one more model is tried, and nothing said is logged or printed', asyn
 })
 
 test('the first sentence is given while the model is still writing', async () => {
-  const { stream } = await startAssistant({ llama: streams(['Good morning. It'], 'keep-alive') })
+  const { stream } = await startAssistant({ llama: streams(['Good morning', '.'], 'keep-alive') })
   const events = stream()
   expect((await events.next()).value).toEqual({
     type: 'sentence',

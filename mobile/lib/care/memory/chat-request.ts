@@ -32,4 +32,5 @@ export async function buildChatRequest(
 }
 
 const MOST_RELEVANT = 10
-const MORE_THAN_FIT = 1000
+// Enough to fill the context even with facts as short as "I like gardening".
+const MORE_THAN_FIT = 500

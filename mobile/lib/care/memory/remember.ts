@@ -1,11 +1,12 @@
 import type { Queries } from '@/db/connection'
 import { packKeywords } from '@/db/keywords'
-import { deleteMemory, insertMemory, listRelatedMemories } from '@/db/memories'
+import { deleteMemory, insertMemory, listMemories, listRelatedMemories } from '@/db/memories'
 import { withholdMessages } from '@/db/messages'
 import type { Memory } from '@/db/schema/memory'
 import { BackendError } from '@/lib/ports/transport'
-import { hasAll, isNegative, keywordsOf, topicsOf } from '@/lib/rules/memory/keywords'
-import { isGrounded, placeStatement, type Placement } from '@/lib/rules/memory/placement'
+import { keywordsOf, topicsOf } from '@/lib/rules/memory/keywords'
+import { placeStatement, type Placement } from '@/lib/rules/memory/placement'
+import { addsToKnown, isGrounded } from '@/lib/rules/memory/proposals'
 import { shapeOf } from '@/lib/rules/memory/shapes'
 import { readStatement, type Statement } from '@/lib/rules/memory/statements'
 import type { FactsRequest } from '@clementine/contract/assistant'
@@ -23,10 +24,7 @@ export async function remember(
   if (statements.length === 0) return []
   return storing(care, async (tx, stored) => {
     for (const statement of statements) {
-      const related = await listRelatedMemories(tx, [
-        ...keywordsOf(statement.text),
-        ...statement.wrong,
-      ])
+      const related = await findRelated(tx, statement)
       stored.push(await store(care, tx, statement, related, messageId))
     }
   })
@@ -62,17 +60,25 @@ export async function learnFrom(
   await storing(care, async (tx, stored) => {
     for (const proposal of signal.aborted ? [] : grounded) {
       const { text } = readStatement(proposal.text)
-      const related = await listRelatedMemories(tx, keywordsOf(text))
-      const covers = (known: Memory): boolean =>
-        isNegative(known.text) === isNegative(text) &&
-        hasAll(known.text, known.sourceMessageId === messageId ? topicsOf(text) : keywordsOf(text))
-      if (related.some(covers)) continue
-      const kind = shapeOf(text)?.kind ?? proposal.kind
-      stored.push(
-        await store(care, tx, { kind, text, corrects: false, wrong: [] }, related, messageId)
-      )
+      const statement = {
+        kind: shapeOf(text)?.kind ?? proposal.kind,
+        text,
+        corrects: false,
+        wrong: [],
+      }
+      const related = await findRelated(tx, statement)
+      if (addsToKnown(statement, related, { text: request.text, messageId }))
+        stored.push(await store(care, tx, statement, related, messageId))
     }
   })
+}
+
+async function findRelated(tx: Queries, { kind, text, wrong }: Statement): Promise<Memory[]> {
+  const related = await listRelatedMemories(tx, [...keywordsOf(text), ...wrong])
+  if (kind !== 'identity') return related
+  // "My name is Sam" and "My name is Bob" have no keyword in common.
+  const identity = await listMemories(tx, 100, { kind })
+  return [...new Map([...related, ...identity].map((memory) => [memory.id, memory])).values()]
 }
 
 async function storing(

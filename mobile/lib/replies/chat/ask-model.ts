@@ -9,9 +9,10 @@ import {
   type SearchTopic,
   type Source,
 } from '@clementine/contract/assistant'
+import { splitSentences } from '@clementine/contract/sentences'
 import type { Reply, Turn } from '../types'
 
-/** `fallback` may answer from the device when no model does. */
+/** When no model answers, `fallback` may add what the device knows. */
 export function askModel(
   care: Care,
   turn: Turn,
@@ -48,7 +49,8 @@ export function askModel(
       trouble = explain(error)
     }
     if (signal.aborted) return
-    yield started ? CUT_SHORT : ((await fallback?.()) ?? trouble)
+    const known = started ? null : await fallback?.()
+    yield* splitSentences(`${started ? CUT_SHORT : trouble} ${known ?? ''}`)
   }
 
   return { say: untilAny([turn.signal, forgetting], converse), details: () => details }

@@ -1,7 +1,12 @@
 import { countMemories, listMemories, listRelatedMemories } from '@/db/memories'
 import type { Memory } from '@/db/schema/memory'
 import type { Care } from '@/lib/care/context'
-import { forgetEverything, forgetMemories, withholdSubject } from '@/lib/care/memory/forget'
+import {
+  clearHistory,
+  forgetEverything,
+  forgetMemories,
+  withholdSubject,
+} from '@/lib/care/memory/forget'
 import { formatCount, formatList } from '@/lib/rules/format'
 import { keywordsOf } from '@/lib/rules/memory/keywords'
 import { factsAbout, subjectOf } from '@/lib/rules/memory/recall'
@@ -11,6 +16,9 @@ import { asClause } from './recall'
 import { askYesNo } from '../yes-no'
 
 export async function replyToForget(care: Care, turn: Turn): Promise<Reply> {
+  if (HISTORY.test(turn.text))
+    return askFirst('Shall I delete our whole conversation history?', () => clearHistory(care))
+
   const subject = subjectOf(turn.text)
   await withholdSubject(care, turn.messageId, subject)
   if (keywordsOf(subject).length === 0 && EVERYTHING.test(turn.text)) return askToForgetAll(care)
@@ -28,6 +36,8 @@ export async function replyToForget(care: Care, turn: Turn): Promise<Reply> {
 }
 
 const READ_BACK = 3
+const HISTORY =
+  /\b(?:my|our|the) (?:(?:chat|conversation) history|history|conversations?|chats?)\W*$/i
 const EVERYTHING = /\b(?:everything|all|(?:my|your) memor(?:y|ies)|about me)\b/i
 
 async function findMeant({ db }: Care, subject: string): Promise<Memory[]> {

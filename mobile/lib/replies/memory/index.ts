@@ -2,7 +2,7 @@ import { findStatements, readOwnName } from '@/lib/rules/memory/statements'
 import { askModel } from '../chat/ask-model'
 import type { Handler } from '../types'
 import { replyToForget } from './forget'
-import { describeMemories, isPersonalQuestion, recall } from './recall'
+import { describeMemories, recall } from './recall'
 import { askWhatToRemember, replyToCorrection, replyToStatement } from './remember'
 
 export const replyToMemory: Handler<'memory'> = async (care, { action, content }, turn) => {
@@ -19,8 +19,12 @@ export const replyToMemory: Handler<'memory'> = async (care, { action, content }
 
   const answer = await recall(care, turn.text)
   if (answer) return { say: answer }
-  if (isPersonalQuestion(turn.text)) return { say: NOT_KNOWN }
-  return askModel(care, turn, null, async () => (action === 'recall' ? NOT_KNOWN : null))
+  if (PERSONAL.test(turn.text)) return { say: NOT_KNOWN }
+  if (action === 'unclear' && /\b(?:remember|note)\b/i.test(turn.text))
+    return askWhatToRemember(care)
+  return askModel(care, turn, null)
 }
 
+// "Do you remember the Beatles?" is conversation, which a model can join in.
+const PERSONAL = /\b(?:my|I|our|where)\b/i
 const NOT_KNOWN = "I don't know that. If you tell me, I'll remember it."

@@ -20,12 +20,6 @@ export async function recall(care: Care, question: string): Promise<string | nul
   return `You told me ${formatList(facts.map((fact) => asClause(fact)))}.`
 }
 
-export function isPersonalQuestion(text: string): boolean {
-  return /\b(?:who|what|where|when|which|how|remember|remind|about)(?:'?s)?\b.*\b(?:my|I|our)\b/i.test(
-    text
-  )
-}
-
 export async function describeMemories(care: Care): Promise<Reply> {
   const { preferredName } = await readProfile(care.db)
   const identity = await listMemoryTexts(care.db, 2, 'identity')

@@ -1,11 +1,14 @@
+import { listMedicineNames } from '@/db/medicines'
 import { listMemories } from '@/db/memories'
 import { readProfile, updateProfile } from '@/db/profiles'
 import type { Memory } from '@/db/schema/memory'
 import type { Care } from '@/lib/care/context'
 import { forgetMemories } from '@/lib/care/memory/forget'
 import { remember, unremember, type Remembered } from '@/lib/care/memory/remember'
+import { understand } from '@/lib/intents'
 import { readAnswer } from '@/lib/intents/answers'
-import { after, MINUTE } from '@/lib/rules/local-time'
+import type { WordsContext } from '@/lib/intents/types'
+import { after, MINUTE, toLocal } from '@/lib/rules/local-time'
 import { topicsOf } from '@/lib/rules/memory/keywords'
 import { completeCorrection, readOwnName, readStatements } from '@/lib/rules/memory/statements'
 import { FACT_LIMIT } from '@clementine/contract/assistant'
@@ -20,6 +23,12 @@ export async function replyToStatement(care: Care, said: string, turn: Turn): Pr
     }
   const statements = readStatements(said).filter(({ text }) => topicsOf(text).length > 0)
   if (statements.length === 0) return askWhatToRemember(care)
+
+  const context = {
+    now: toLocal(care.now(), care.region().zone),
+    medicines: await listMedicineNames(care.db),
+  }
+  if (statements.some(({ text }) => reportsDose(text, context))) return { say: NOT_A_DOSE }
 
   const remembered = await remember(care, statements, turn.messageId)
   const question = await followUp(care, remembered[0])
@@ -72,9 +81,18 @@ export function undoing(care: Care, remembered: Remembered[]): Reply['undo'] {
 }
 
 const SOUNDS_LIKE_REMINDER =
-  /^I (?:need|have|must|should|am supposed) to\b|\b(?:tomorrow|tonight|o'clock|at \d)/i
+  /^I (?:need|have|must|should|am supposed) to\b|\b(?:appointment|tomorrow|tonight|o'clock|at \d)/i
 const ONLY_A_NOTE =
   'That is only a note, so it won\'t ring. For a reminder, say "add an appointment".'
+
+const NOT_A_DOSE =
+  'I haven\'t recorded that. To record a dose, say only "I took my pills", or tap it on Today.'
+
+// "I'll remember that you took your pills" would sound as if the dose had been recorded.
+function reportsDose(text: string, context: WordsContext): boolean {
+  const intent = understand(text, context)
+  return intent.route === 'medicine' && (intent.action === 'took' || intent.action === 'skip')
+}
 
 async function followUp(care: Care, { memory, rival }: Remembered): Promise<Reply | null> {
   if (rival) return askIfStillTrue(care, rival)

@@ -85,7 +85,7 @@ function fold(text: string): string {
 
 // Only plurals: a bolder stemmer would make one person of Jan and Jane.
 function stem(word: string): string {
-  if (word.length < 4) return word
+  if (word.length < 4 || !/(?:s|ie)$/.test(word)) return word
   return word
     .replace(/(..)ies?$/, '$1y')
     .replace(/(ss|sh|ch|x|o)es$/, '$1')

@@ -1,5 +1,5 @@
 import type { Memory } from '@/db/schema/memory'
-import { claimOf, hasAll, isNegative, keywordsOf, topicsOf } from './keywords'
+import { claimOf, hasAll, isNegative, keywordsOf } from './keywords'
 import { shapeOf } from './shapes'
 import type { Statement } from './statements'
 
@@ -34,16 +34,3 @@ export function placeStatement(statement: Statement, known: Memory[]): Placement
   if (!shape?.several) return { replaces: inSlot }
   return corrects ? { replaces: inSlot.slice(0, 1) } : { replaces: [], rival: inSlot[0] }
 }
-
-/** Whether a model's proposal holds only what the person said, and the same way round. */
-export function isGrounded(proposal: string, said: string): boolean {
-  const topics = topicsOf(proposal)
-  if (topics.length === 0 || !hasAll(said, topics)) return false
-  const overlap = (clause: string): number =>
-    keywordsOf(clause).filter((word) => topics.includes(word)).length
-  const [closest] = said.split(/[.,;!]|\bbut\b/i).sort((a, b) => overlap(b) - overlap(a))
-  return isNegative(closest) === isNegative(proposal) && !WONDERS.test(closest)
-}
-
-// "Am I allergic to nuts?" has every word of "I am allergic to nuts".
-const WONDERS = /^\s*(?:(?:am|is|are|was|do|does|did|have) (?:I|my)|what if|if|I wonder)\b/i

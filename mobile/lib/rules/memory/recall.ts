@@ -59,7 +59,7 @@ export function toSecondPerson(fact: string): string {
 }
 
 const ASKING =
-  /\b(?:remember(?:ed)?|recall|remind|know|tell|told|said|say|mention(?:ed)?|forget|forgot(?:ten)?|delete|erase|remove|clear|wipe|memory|memories|facts?|things?|stuff|anything|everything|all|want|need|will you|would like|'d like|can'?t|cannot)\b/gi
+  /\b(?:(?:don['’]?t |do not |stop )?(?:remember(?:ed|ing)?|recall|know)|remind|find|tell|told|said|say|mention(?:ed)?|forget|forgot(?:ten)?|delete|erase|remove|clear|wipe|memory|memories|facts?|things?|stuff|anything|everything|all|want|need|will you|would like|'d like|can['’]?t|cannot)\b/gi
 
 const SWAPS: Record<string, string> = {
   'i am': 'you are',

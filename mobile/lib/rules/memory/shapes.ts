@@ -32,6 +32,7 @@ export function kindOf(text: string): MemoryKind {
 
 const PERSON = `(?:great[- ]?)?(?:grand|step[- ]?|god)?(?:daughter|son|child|children|kid|mother|mum|mom|father|dad|sister|brother|wife|husband|partner|niece|nephew|cousin|aunt|auntie|uncle|friend|neighbou?r|carer|caregiver|nurse|doctor|gp|dentist|pharmacist|cleaner|gardener|hairdresser)s?(?:[- ]in[- ]law)?`
 const ANY_PERSON = new RegExp(`\\b${PERSON}\\b`, 'i')
+const ENDS_WITH_PERSON = new RegExp(`\\b${PERSON} is$`, 'i')
 const SOMEONE = `((?:\\w+ ){0,2}${PERSON})`
 const THING = `((?:[\\w'-]+ ){0,3}?[\\w'-]+?)`
 const PLACE = '(?:in|on|at|under|underneath|behind|beside|by|inside|near|next to)'
@@ -58,7 +59,7 @@ const SHAPES = (
     [
       'preference',
       null,
-      `I (?:do not |no longer |cannot )?(?:like|love|enjoy|prefer|hate|dislike|stand) (?!(?:you|your|it|that|this|these|those|them|him|her|what|how|when|the way|the sound|up|to (?:say|ask|know|bother))\\b)`,
+      `I (?:do not |no longer |cannot )?(?:like|love|enjoy|prefer|hate|dislike|stand) (?!(?:you|your|it|that|this|these|those|them|him|her|what|how|when|my life|life|myself|being|living|feeling|everything|anything|the way|the sound|up|to (?:say|ask|know|bother))\\b)`,
     ],
     ['person', 'who', `my ${THING}(?:'?s'? names? (?:is|are)| (?:is|are|was) (?:called|named)) .`],
     ['person', 'who', `my ${SOMEONE} is (?:dr|doctor|mr|mrs|ms|miss)\\b`],
@@ -79,7 +80,7 @@ const SHAPES = (
     [
       'fact',
       'where',
-      `(?:my|the) (?!${SOMEONE.replace('(', '(?:')} |pain |ache )${THING} (?:is|are) (?:kept )?${PLACE} (?:the|my) .`,
+      `(?:my|the) (?!${SOMEONE.replace('(', '(?:')} |pain |ache )${THING} (?:is|are) (?:kept )?${PLACE} (?:the|my) (?!mend|blink|way)`,
     ],
     ['fact', 'where', `I (?:keep|put|left|have put|have left) (?:my|the) ${THING} ${PLACE} .`],
   ] satisfies [MemoryKind, string | null, string][]
@@ -87,6 +88,11 @@ const SHAPES = (
 
 function spellOut(text: string): string {
   return text
+    .replace(
+      /^(My .+ is) ([A-Z][\p{L}'-]+(?: [A-Z]\S+)?)$/u,
+      (whole, start: string, name: string) =>
+        ENDS_WITH_PERSON.test(start) ? `${start} called ${name}` : whole
+    )
     .replace(/\bI'?m\b/gi, 'I am')
     .replace(/\bI'?ve(?: got)?\b/gi, 'I have')
     .replace(/\bdon'?t\b/gi, 'do not')

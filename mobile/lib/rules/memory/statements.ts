@@ -49,6 +49,7 @@ export function readOwnName(said: string): string | null {
   const name = OWN_NAME.exec(
     tidy(said).replace(/\b(?:don'?t|do not|never|stop) call(?:ing)? me/gi, '')
   )?.[1]
+  if (SOMEONE_PHONES.test(said)) return null
   return name && !NOT_A_NAME.test(name) ? titleCase(name) : null
 }
 
@@ -67,8 +68,9 @@ const ASKS =
   /\?|\b(?:what|how|where|when|why|who|can|could|do|would|should|will) (?:is|are|do|should|can|you|I)\b/i
 const OWN_NAME =
   /\b(?:call(?:ing)? me|address me as|refer to me as|my (?:first |full )?name(?: is|'s| to)|I go by(?: the name(?: of)?| is)?|I(?:'m| am) called|to be called) ((?:[\p{L}'.-]+ ){0,2}?[\p{L}'-]+)(?:,? (?:from now on|instead|please|now|not \S+))*$/iu
+const SOMEONE_PHONES = /\b(?:he|she|they|people|nobody|someone|my (?!name)\w+)\b.* call(?:ing)? me/i
 const NOT_A_NAME =
-  /^(?:a|an|the|my|by|at|in|on|if|when|back|later|tomorrow|tonight|that|this|it|what|something|not|again|now|saved|wrong|different)\b/i
+  /^(?:a|an|the|my|by|at|in|on|if|when|back|later|tomorrow|tonight|that|this|it|what|something|not|again|now|saved|wrong|different|today|every|all|any\w*|once|twice|soon|sometimes|often|much|more|yet|up|names|last|next|after|before|for|from|with)\b/i
 const SHORT_CORRECTION =
   /^(?:no|actually|sorry),? (?:(?:she|he|it)(?:'s| is) (?:called|named)|(?:her|his|its) name(?:'s| is)|I (?:said|meant)) (\S+(?: \S+)?)$/i
 
