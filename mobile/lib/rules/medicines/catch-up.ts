@@ -49,7 +49,8 @@ function settle<D extends Dose>(stored: D, now: Date, zone: string): D {
   return { ...dose, status: 'pending', promptedAt: promptedAt.pop() ?? null }
 }
 
-// A clock that ran ahead and was put right leaves doses missed before their time.
+// A clock that ran ahead and was put right leaves doses missed before their time. The bound keeps
+// a clock that has been reset by decades from reopening the whole history.
 function wasMissedByWrongClock({ status, scheduledAt }: Dose, now: Date): boolean {
-  return status === 'missed' && scheduledAt > now && scheduledAt < after(now, 8 * DAY)
+  return status === 'missed' && scheduledAt > now && scheduledAt < after(now, 400 * DAY)
 }
