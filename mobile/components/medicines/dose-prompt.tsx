@@ -5,10 +5,11 @@ import { useRegimen } from '@/lib/hooks/use-regimen'
 import { useCare, useConversation } from '@/lib/hooks/use-services'
 import { promptedRound } from '@/lib/rules/medicines/rounds'
 import X from 'lucide-react-native/icons/x'
-import { useCallback, useState, type ReactNode } from 'react'
+import { useCallback, useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { RoundQuestion } from './round-question'
 import { useNotificationTaps } from './use-notification-taps'
+import { TAP_OUTCOME_KEY } from './use-say'
 
 export function DosePrompt(): ReactNode {
   const care = useCare()
@@ -18,6 +19,10 @@ export function DosePrompt(): ReactNode {
   useNotificationTaps(useCallback(() => setPutAside(''), []))
 
   const round = regimen && promptedRound(regimen, care.now())
+  // Left queued behind the prompt, "Undone" could be said after the dose is answered again.
+  useEffect(() => {
+    if (round?.key) conversation.withdraw(TAP_OUTCOME_KEY)
+  }, [conversation, round?.key])
   if (!round || round.key === putAside) return null
 
   function leaveUntilNextReminder(key: string): void {

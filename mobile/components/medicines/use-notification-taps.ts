@@ -19,7 +19,7 @@ export function useNotificationTaps(showDosePrompt: () => void): void {
       if (round) return showDosePrompt()
       conversation.announce({
         key: 'old-dose-notification',
-        rank: 'dose',
+        rank: 'other',
         route: 'medicine',
         say: 'That reminder has passed. Here is where your medicines stand.',
         screen: '/today',

@@ -26,22 +26,40 @@ vi.mock('expo-notifications', () => ({
 }))
 
 const { scheduler } = reminderAdapters
-const dose = (trigger: Trigger): PlannedNotification => ({ id: 'd', kind: 'dose', title: 'Time', body: 'Tap', trigger })
+const dose = (trigger: Trigger): PlannedNotification => ({
+  id: 'd',
+  kind: 'dose',
+  title: 'Time',
+  body: 'Tap',
+  trigger,
+})
 
 test.each<[Trigger, object]>([
-  [{ type: 'date', at: 1_800_000_000_000 }, { type: 'date', date: 1_800_000_000_000 }],
-  [{ type: 'repeating', time: '08:05', weekday: null, zone: 'UTC' }, { type: 'daily', hour: 8, minute: 5 }],
-  [{ type: 'repeating', time: '00:00', weekday: 0, zone: 'UTC' }, { type: 'weekly', weekday: 1, hour: 0, minute: 0 }],
-])('%j is scheduled as %j on an existing channel, and read back whole', async (trigger, expected) => {
-  await scheduler.schedule(dose(trigger))
-  expect(native.channels).toEqual(['dose-1'])
-  expect(native.requests[0]).toMatchObject({
-    identifier: 'd',
-    content: { sound: 'chime.wav', interruptionLevel: 'timeSensitive' },
-    trigger: { ...expected, channelId: 'dose-1' },
-  })
-  expect(await scheduler.pending()).toEqual([dose(trigger)])
-})
+  [
+    { type: 'date', at: 1_800_000_000_000 },
+    { type: 'date', date: 1_800_000_000_000 },
+  ],
+  [
+    { type: 'repeating', time: '08:05', weekday: null, zone: 'UTC' },
+    { type: 'daily', hour: 8, minute: 5 },
+  ],
+  [
+    { type: 'repeating', time: '00:00', weekday: 0, zone: 'UTC' },
+    { type: 'weekly', weekday: 1, hour: 0, minute: 0 },
+  ],
+])(
+  '%j is scheduled as %j on an existing channel, and read back whole',
+  async (trigger, expected) => {
+    await scheduler.schedule(dose(trigger))
+    expect(native.channels).toEqual(['dose-1'])
+    expect(native.requests[0]).toMatchObject({
+      identifier: 'd',
+      content: { sound: 'chime.wav', interruptionLevel: 'timeSensitive' },
+      trigger: { ...expected, channelId: 'dose-1' },
+    })
+    expect(await scheduler.pending()).toEqual([dose(trigger)])
+  }
+)
 
 test('the tap that launched the app is reported once', async () => {
   await scheduler.schedule(dose({ type: 'date', at: 0 }))

@@ -34,7 +34,7 @@ export async function recordAnswer(
 export async function undoAnswer(care: Care, changes: DoseChange[]): Promise<Reply> {
   const undone = await undoChanges(care, changes)
   if (undone.length === 0) return { say: "I can't undo that any more.", screen: '/today' }
-  const names = await nameChanges(care, undone)
+  const names = undone.length > 1 ? `those ${undone.length} doses` : await nameChanges(care, undone)
   return { say: `Undone. I no longer have ${names} as ${undone[0].after.status}.` }
 }
 
