@@ -1,4 +1,4 @@
-import { isCryForHelp } from './help'
+import { isCryForHelp, soundsUnwell } from './help'
 import { toWords, type Word } from './normalise'
 import * as said from './phrasings/answers'
 import { readScore } from './scores'
@@ -62,6 +62,7 @@ const readers: { [E in Expecting]: (words: Word[], stated: boolean) => Answer<E>
   },
   fall(words, stated) {
     if (stated && consistsOf(words, said.UNHURT, said.REASSURING)) return 'ok'
+    if (soundsUnwell(words)) return 'help'
     return said.IN_TROUBLE.isIn(words) && !said.NOTHING_WRONG.isIn(words) ? 'help' : null
   },
   pain: (words) => readScore(words, 'pain'),

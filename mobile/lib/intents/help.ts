@@ -10,7 +10,12 @@ export function isCryForHelp(text: string, how: 'addressed' | 'overheard'): bool
   const ends = text.length > 2 * END ? `${text.slice(0, END)} ${text.slice(-END)}` : text
   const words = toWords(ends.replace(RULED_OUT, 'nothing'))
   if (consistsOf(withoutRepeats(words), ANY_CRY, said.AROUND_A_CRY)) return true
-  return how === 'addressed' && statesEmergency(without(words, said.CALLING_OUT))
+  return how === 'addressed' && states(said.EMERGENCY, without(words, said.CALLING_OUT))
+}
+
+/** Whether the person says that something is wrong, short of an emergency. */
+export function soundsUnwell(words: Word[]): boolean {
+  return states(said.UNWELL, words) && !said.LONG_AGO.isIn(words)
 }
 
 // Of a very long text, the start and the end are read.
@@ -27,12 +32,12 @@ const ANY_CRY: Pick<Template, 'match' | 'isIn'> = {
     !said.FIGURE_OF_SPEECH.isIn(words),
 }
 
-function statesEmergency(words: Word[]): boolean {
-  if (!said.EMERGENCY.isIn(words)) return false
+function states(trouble: Template, words: Word[]): boolean {
+  if (!trouble.isIn(words)) return false
   const harmless = said.FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
   const isHistory =
     (said.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !said.STILL_NOW.isIn(words)
-  return said.EMERGENCY.findAll(words).some(({ before, found }) => {
+  return trouble.findAll(words).some(({ before, found }) => {
     if (found.some((word) => harmless.includes(word))) return false
     if (isHistory && said.AN_EVENT.isIn(found)) return false
     if (said.SUPPOSING.isIn(before)) return said.WONDERING.isIn(before)

@@ -1,4 +1,4 @@
-import { isCryForHelp } from './help'
+import { isCryForHelp, soundsUnwell } from './help'
 import { LONGEST_REQUEST, toWords } from './normalise'
 import { toRequest } from './request'
 import { readPhrased } from './routes'
@@ -16,5 +16,7 @@ export function understand(
   if (isCryForHelp(text, 'addressed')) return { route: 'help' }
   const request = toRequest(text, toWords(text.slice(0, LONGEST_REQUEST)), context)
   const phrased = text.length <= LONGEST_REQUEST ? readPhrased(request) : undefined
+  const isClear = phrased && !('action' in phrased && phrased.action === 'unclear')
+  if (!isClear && soundsUnwell(request.words)) return { route: 'app', action: 'unwell' }
   return phrased ?? readUnphrased(request, weights)
 }

@@ -76,8 +76,13 @@ function findFrom(
   const date = day && shift ? shifted(day, shift) : day
   const tonight = words.some((word) => word.text.startsWith('tonight'))
   const partOfDay = takePartOfDay(scanner) ?? (tonight ? 'night' : part)
+  const atDinner = words.some((word) => word.text === 'dinner' || word.text === 'supper')
   const clock = marked ?? takeBareClock(scanner)
-  const when = clock ? onDay(date, minutesOf(clock, partOfDay)) : date ? { date } : {}
+  const when = clock
+    ? onDay(date, minutesOf(clock, partOfDay ?? (atDinner ? 'evening' : undefined)))
+    : date
+      ? { date }
+      : {}
   return { when, partOfDay, rest: scanner.rest() }
 }
 

@@ -58,6 +58,8 @@ type AppointmentIntent = {
   /** `day` is "what's my day?": medicines and appointments together. */
   action: 'add' | 'next' | 'list' | 'day' | 'move' | 'cancel' | 'unclear'
   title?: string
+  /** "Every Tuesday" was asked for, and `when` is only the first. */
+  repeats?: true
   /** For `move`, the new time. */
   when: SpokenWhen
   /** For `move`, the time that picks out the appointment. */
@@ -102,5 +104,6 @@ type AppIntent = { route: 'app' } & (
         | 'returned'
         | 'protected'
         | 'sent-today'
+        | 'unwell'
     }
 )

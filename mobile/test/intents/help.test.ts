@@ -31,6 +31,7 @@ const EMERGENCIES = sentences(`
   I'm not OK, I need help | I need help in the bathroom | I am in terrible pain | my heart is racing | alert my coordinator | I've got a really bad pain in the middle of my chest
   I had a stroke two years ago and my face has dropped | I'm dizzy and I can't stand up | I'm having chest pains | I can't get off the toilet | help my leg is trapped
   no I'm not I can't get up | I had an operation last week and my chest hurts | I don't know if I'm having a heart attack | I slipped out of my chair | I don't think I can get up
+  my arm's gone dead and I can't speak right | get Ana quick | somebody call a doctor | call my emergency contact | my breathing is bad | I need someone to come
 `)
 
 const HARMLESS = sentences(`

@@ -10,7 +10,8 @@ const REQUESTS = {
   'medicine did-take': `did I take my pills? | have I had my tablets this morning | did I take my met foreman | I can't remember if I took my pills | I think I took my metformin
     I took my pills? | when did I last take paracetamol | have I missed any doses | I took my pills, didn't I | do you remember whether I've had my lisinopril`,
   'medicine took': `I took my metformin | I've taken my pills | I just took my met foreman | I've had my morning tablets | took my water pill | I took two paracetamol
-    mark my vitamin D as taken | I took my metformin and my lisinopril | I took my pills at eight | I took all my meds with breakfast | I took my metformin 500 mg`,
+    mark my vitamin D as taken | I took my metformin and my lisinopril | I took my pills at eight | I took all my meds with breakfast | I took my metformin 500 mg
+    remember that I took my pills`,
   'medicine skip': `skip my water pill | I'm skipping my metformin today | skip my evening pills`,
   'medicine list': `what medicines am I on | list my medications | what am I taking | what are my pills`,
   'medicine instructions': `how do I take my metformin | what's the dose of lisinopril | what is the water pill for | do I take metformin with food`,
@@ -27,13 +28,14 @@ const REQUESTS = {
   'email read': `read my emails | read the one from Ana | read it | read me the latest message | read Ana's email`,
   'email next': `next | next email | read the next one`,
   'email rest': `read the rest | keep reading`,
-  'email reply': `reply | reply to Ana | write back | answer that email`,
+  'email reply': `reply | reply to Ana | write back | answer that email | send my reply | read it back | add more`,
+  'email unclear': `delete this email | forward that message to Tom`,
   'email compose': `send an email to Tom | write an email`,
   'memory remember': `my daughter is called Ana | remember that the bins go out on Tuesday | my son's name is Tom | I'm allergic to penicillin | call me Rosie | I love gardening
     my favourite colour is green | Ana is my daughter | My doctor is Dr. Lee | no, she's called Anna | I live in Leeds | my birthday is the third of May | I don't like fish`,
   'memory recall': `who is my daughter? | what's my son's name | where did I put my keys | what did I tell you about Tom | do you remember my dog | what's my name | when is my wife's birthday
-    where is the spare key | what is my daughter called`,
-  'memory forget': `forget what I said about my neighbour | forget that | forget my daughter's name | delete the memory about my keys`,
+    I can't find my keys | where is the spare key | what is my daughter called`,
+  'memory forget': `forget what I said about my neighbour | forget that | forget my daughter's name | delete the memory about my keys | clear my history`,
   'memory about-me': `what do you know about me | what do you remember | tell me everything you know about me`,
   'checkin start': `let's do my check-in | check in | start my checkin | I'm ready for my morning check in | I'm in a lot of pain | my pain is bad`,
   'checkin report': `my pain is about a six today | pain 8 | my mood is low | my pain's a three and my mood is four | my pain today is seven`,
@@ -42,7 +44,8 @@ const REQUESTS = {
     what's happening in town this weekend | what's today's weather? | any news about the election`,
   chat: `tell me a joke | how are you | I feel lonely | my daughter visited on Sunday | who wrote Jane Eyre | I took a walk | I took the bus | I had toast | thank you
     how do I make soup | I love you | call me a taxi | my wife is dead | add two and two | what is the capital of Peru | help me with the crossword | change the subject
-    I had lunch with Mary today | I'm going to bed at ten tonight | I have a headache today | I hate being old | I like talking to you | my son is coming round`,
+    I had lunch with Mary today | I'm going to bed at ten tonight | I have a headache today | I hate being old | I like talking to you | my son is coming round
+    I'm sick of soup | I'm scared of spiders | I'm stuck on this clue`,
   'app back': `go back | back | previous screen`,
   'app repeat': `repeat that | say that again | pardon? | what did you say | again | sorry, I didn't catch that | sorry?`,
   'app slower': `slower | speak more slowly | you're talking too fast | slow down a bit`,
@@ -56,6 +59,8 @@ const REQUESTS = {
   'app away': `I'm away | I'm going on holiday for two weeks | I'll be away until the 20th | pause my alerts`,
   'app returned': `I'm back | I'm home again | I'm back from holiday`,
   'app protected': `am I protected? | is everything working`,
+  'app unwell': `I feel very dizzy | I don't feel well | I'm in trouble | I've gone over and can't shift | I'm having a panic attack | I took six sleeping pills
+    something's wrong | I've been sick and I can't stop shaking`,
   'app sent-today': `what did you send today? | what has left my phone`,
 }
 
@@ -146,6 +151,8 @@ describe('slots', () => {
       'did I take my water pill last night',
       { medicine: 'water pill', date: '2027-01-06', partOfDay: 'night' },
     ],
+    ['add bingo every Friday at two', { title: 'Bingo', when: fridayAtTwo, repeats: true }],
+    ['add dinner with Tom on Friday at seven', { when: { time: '19:00' } }],
     ['read the one from Ana', { sender: 'Ana' }],
     ["reply to Tom Reed's email", { sender: 'Tom Reed' }],
     [

@@ -68,3 +68,18 @@ it('pauses alerts only once that is confirmed, and starts them again', async () 
   await talk.say("I'm back")
   expect(await awayUntil()).not.toBe('2027-01-11')
 })
+
+it.each([
+  ['yes', /cancel|call/i],
+  ['no', /just say "help"/],
+])('offers help to someone who feels unwell, and follows their %s', async (answer, reply) => {
+  const { talk } = await start()
+  expect(await talk.say('I feel dizzy')).toContain('Shall I get help')
+  expect(await talk.say(answer)).toMatch(reply)
+})
+
+it('asks "Are you OK?" when they then say nothing', async () => {
+  const { talk } = await start()
+  await talk.say('I feel dizzy')
+  expect(await talk.silence()).toContain('Are you OK?')
+})

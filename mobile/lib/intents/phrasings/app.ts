@@ -54,7 +54,7 @@ export const COMMANDS: Phrasing<Exclude<IntentOf<'app'>['action'], 'open' | 'awa
   {
     action: 'repeat',
     say: say(`repeat [that | it | yourself | what you [just] said | the question] [again] | [say [that | it] | tell me [that] | come | read (it | that)] (again | once more | one more time)
-      pardon [me] | sorry | i beg your pardon | what | what (did you [just] say | was that) | i did not [quite] (hear | catch | get) [that | you | it | what you said] | i missed that`),
+      pardon [me] | sorry | i beg your pardon | what | what (did you [just] say | was that) | i did not [quite] (hear | catch | get) [that | you | it | what you said] | i missed that | i can not hear you`),
   },
   {
     action: 'slower',

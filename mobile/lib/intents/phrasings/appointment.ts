@@ -11,7 +11,10 @@ export const MOVE = say(
 )
 export const TO_NEW_TIME = say('[back | forward] (to | until | for)')
 export const VAGUE_TIME = say(
-  '[for | in | on | during] (this | next | the | the (coming | next | rest of the)) (week | weekend | month) | instead | later | soon | coming up'
+  '[for | in | on | during] (this | next | the | the (coming | next | rest of the)) (week | weekend | month) | [back | forward] [by] (an hour | a day | a week) [later | earlier] $ | instead | later | soon | coming up'
+)
+export const REPEATING = say(
+  '(every | each) [other] [day | week | month | year] | daily | weekly | monthly'
 )
 export const BOOKED = say('<booked> | ^ (reschedule | rebook | postpone)')
 export const OWN_CALENDAR = say(
@@ -100,11 +103,11 @@ export const A_TITLE_ALONE = say(
 
 /** Where a title is to be put, which is no part of it. */
 export const IN_THE_CALENDAR = say(
-  '(to | in | into | on | onto | from | off) [of] [my | the] (<calendar> | appointments) | for me $'
+  '(to | in | into | on | onto | from | off) [of] [my | the] (<calendar> | appointments) | (for | remind) me $'
 )
 
 export const BEFORE_A_TITLE = say(`
-  ^ [it is | call it | the (time | day | date) of] [a | an | the | my | another | that | this | it $ | something $] [new | next] [calendar] [(appointment | event | reminder) [called | named | for | with | at | to see | to | about]] [with | for] [a | an | the | my]
+  ^ [it is | call it | the (time | day | date) of] [all [of] | everything $] [a | an | the | my | another | that | this | it $ | something $] [new | next] [calendar] [(appointments? | events? | reminders?) [called | named | for | with | at | to see | to | about]] [with | for] [a | an | the | my]
 `)
 export const AFTER_A_TITLE = say(
   '[appointment | event] [i have [booked | scheduled]] [on | at | for | to | in | from | and | with] [the] $'

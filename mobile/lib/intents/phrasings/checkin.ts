@@ -15,7 +15,9 @@ export const CHECK_INS: Phrasing<'start' | 'trend'>[] = [
   },
 ]
 
-export const A_SCALE = say('[and] [my | the] (pain | mood) [level | score]')
+export const A_SCALE = say(
+  '[and] [my | the] [back | knee | hip | leg | neck | shoulder | joint | foot] (pain | mood) [level | score]'
+)
 export const BEFORE_A_REPORT = say(
   '[today | this morning | check in [with] | record | log | set | change | put | i would (say | put | rate)] $'
 )

@@ -15,6 +15,7 @@ export const EMAILS: Phrasing<IntentOf<'email'>['action']>[] = [
   {
     action: 'reply',
     say: say(`(reply | respond | write back | (send | write | dictate) a reply) [[to] (it | that | this | him | her | them | (the | this | that) [last | latest] (email | mail | message | one))]
+      send [it | (my | the) (reply | draft)] | read (it back | [back] (my | the) (reply | draft) [back]) [to me] | add more
       answer (it | him | her | them | (the | this | that) (email | message))
       (reply | respond | write back | (send | write) a reply) to [(the | that) [last | latest] (email | mail | message | one) from] {sender} [[last | latest] (email | mail | message)] [(saying | and | that | with) *]`),
     unless: say('<elsewhere> | to me | my name'),
@@ -32,6 +33,12 @@ export const EMAILS: Phrasing<IntentOf<'email'>['action']>[] = [
       [(do | did | have) i (have | get | got | gotten | had | receive | received) | have i | (is | are) there | check for] [any | an | a] [new | unread] (emails? | mails? | messages?) [from {sender}] [for me] [today | yet | this morning]
       check my messages | how many [new | unread] (emails | messages) * | (has | did) {sender} (email | emailed | written [to] | write [to]) me [back] [today | yet]
       (has | did) {sender} (emailed | replied | reply | written | write back) [today | yet]`),
+  },
+  {
+    action: 'unclear',
+    say: say(
+      '(delete | forward | archive | bin | remove) [all] [this | that | the | my] (emails? | messages?) *'
+    ),
   },
   {
     action: 'compose',

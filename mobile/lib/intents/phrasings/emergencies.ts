@@ -40,20 +40,22 @@ export const EMERGENCY = template(
   i am (trapped | falling $ | drowning | in danger | in agony | being (attacked | robbed | hurt))
   <cannot> (get [myself] [back] up | stand [up] (<ends>) | get off (<floor> | the toilet) | get out of (bed | [the | my] (bath | bathtub | tub | shower | chair)))
   <cannot> (breathe | breath | (catch | get) my breath | get [any | enough] air)
-  <cannot> (move | walk | see | speak | talk | swallow) [properly | at all | anything | anymore | any more] (<ends>)
+  <cannot> (move | walk | see | speak | talk | swallow) [properly | right | clearly | straight | a muscle | at all | anything | anymore | any more] (<ends>)
   <cannot> ((move | feel | lift | raise) (my | one) (<limb> | face) | see out of | get my words out | stop [the] (bleeding | vomiting) | wake (him | her | <other>))
+  (my | his | her) breathing (is | has (got | gone)) [<very> | getting] (bad | worse | difficult | funny | laboured | labored)
   (trouble | difficulty | problems? | difficulties | hard time) breathing
   (struggling | hard | difficult | fighting | hurts) to breathe | (gasping | fighting | struggling) for (air | breath)
   (<i_am> | ^) (short of breath | breathless | choking | suffocating)
   i am <very> out of breath
   (<i_have> | there is | ^) [a | an | some | this] [<very>] [<awful>] (chest (pains? | tightness | pressure) | (pains? | pressure | tightness | weight | tight feeling) (in | on | across) [the [_] _ of] (my | the) chest)
   pains? [going | running | shooting] down my [left] arm
-  (my | ^) chest [is | feels] [<very>] (hurts | hurting | tight | painful | heavy | aches | aching | burning | killing me | being crushed)
-  my heart [is] [<very>] (racing | pounding | hurts | hurting | stopping)
+  (my | ^) chests? [is | feels | [has] gone] [<very>] (hurts | hurting | tight | painful | heavy | aches | aching | burning | killing me | being crushed)
+  my hearts? [is] [<very>] (racing | pounding | hurts | hurting | stopping)
   (i am | <other> is | i (might | may | could | must) be | am i | ^) having (a | an | another) [_] (heart attack | stroke | seizure | fit | asthma attack | allergic reaction | emergency | hypo)
   (it | this) (is | might be | may be | could be | feels like) a (heart attack | stroke | seizure)
-  (my | his | her | ^) (face | mouth) [is | has | feels | looks] [gone] [<very>] (drooping | drooped | droopy | dropped | numb | lopsided)
-  my [left | right] (arm | side) (is | has gone | went | feels | is going) [<very>] (numb | weak | dead | limp | paralysed | paralyzed)
+  (my | his | her | ^) (faces? | mouths?) [is | has | feels | looks] [gone] [<very>] (drooping | drooped | droopy | dropped | numb | lopsided)
+  my [left | right] (arms? | legs? | side) (is | are | [has | have] gone | went | feels | is going) [<very>] (numb | dead | limp | paralysed | paralyzed)
+  my (left | right) (arm | side) (is | has gone | went | feels) [<very>] weak
   (numb | weak | numbness | weakness) [all] (on | down | in) (one | my left | my right) side
   side of my (body | face) (is | has gone | went | feels) [<very>] (numb | weak | dead | drooping)
   my (speech | words) (is | are | has gone | sounds) [<very>] (slurred | slurring | jumbled) | i am slurring
@@ -91,14 +93,32 @@ export const EMERGENCY = template(
   i can not go on (<ends> | anymore | any more | like this)
   (<call> | need | want) [me | us | for] <rescue>
   <call> [me | for] [some] help [<urgently>] (<ends>)
-  (^ | ok | please | you | just | yes | no | and) (<call> | tell) (<someone> | my (coordinators? | carer | caregiver)) [for me | to come] [<urgently>] (<ends>)
+  (^ | ok | please | you | just | yes | no | and) (<call> | tell) (<someone> | my (coordinators? | carer | caregiver | emergency contacts?)) [for me | to come] [<urgently>] (<ends>)
   (i [<very> | urgently] need | ^ need | i want) [some | urgent | medical | emergency] (help | assistance | attention) [<urgently>] (<ends> | (getting | to get) (up | out of | off) | standing | breathing | in (here | the <room>))
   (i need | get [me] | call | send for) (a | the) doctor (now | right (now | away) | quick | quickly | urgently | immediately)
-  (i need | ^ [please] (get [me] | call | fetch)) a doctor [please] $
+  (i need | (^ | please | <someone>) (get [me] | call | fetch)) a doctor (<ends>)
+  (^ | please) (get | fetch | call | ring | phone) [my] _ [here] (quick | quickly | urgently) (<ends>) | i need <someone> (to come | here) [<urgently>] (<ends>)
   (need to (go | get) | take me | get me) to (a and e | [the] emergency room | [the] hospital (now | right now | quick | quickly)) | (take | get) me to [the | a] hospital (<ends>)
   (it is | this is | i have | there is | ^) [an | a] [medical | real] emergency (<ends>)
   (raise | sound) the alarm | send (an | the | a help) (alert | sos) (<ends>)
   <someone> [please | to] [come [and]] help [me | us] (<ends>) | help me [get] (up | off <floor>) | (please | ^) help [me] [<urgently>] (<ends> | the)
+  `,
+  vocabulary
+)
+
+/** Not plainly an emergency, but not to be passed to a chat model either: help is offered. */
+export const UNWELL = template(
+  `
+  (<i_am> | ^ [feeling] [<very>]) [a bit | a little | quite | rather] (dizzy | giddy | lightheaded | light headed | woozy | unwell | ill | poorly | shaking | shaky | wheezing | numb | clammy | confused $ | sick (<ends>))
+  i (feel | am feeling | have come over) [<very> | a bit] (funny | strange | weird | odd | peculiar | weak)
+  i am [<very>] (in trouble | (stuck | lost | scared | frightened | terrified) (<ends>) | not safe | being sick | vomiting | throwing up)
+  (i do not feel | (i am | ^) not [feeling]) [at all] [<very>] (well | right | safe) [at all | today] (<ends>)
+  i (have been | keep being) sick | <cannot> (stop (shaking | coughing | being sick) | shift | budge | keep (awake | anything down))
+  i [have] (gone | went | keeled) over (<ends> | on my) | i [have] (lost my balance | (hurt | twisted | sprained | cut | banged) my _)
+  (having | had) a (panic attack | funny turn | dizzy spell) | <i_have> (palpitations | a [_] fever | a <awful> (headache | pain))
+  my (vision | eyesight | sight) (is | has gone | went) [<very>] (blurry | blurred | funny | dark)
+  my (blood pressure | [blood] sugar | pulse | heartbeat) is <very> (high | low | fast | slow) | something is [<very>] (wrong | not right) (<ends>)
+  <took> (four | five | six | seven | eight | nine | 4 | 5 | 6 | 7 | 8 | 9) [of my] (sleeping _ | painkillers | paracetamol | tylenol | aspirin)
   `,
   vocabulary
 )
@@ -150,7 +170,7 @@ export const FIGURE_OF_SPEECH = template(`
   passed out (the | some) | bleeding (tired | freezing | starving | cold)
   too (many | much) (photos | pictures | time | sugar | salt | milk | cake | food | clothes | bags | naps | breaks | sun | on)
   police station | (afraid | scared | frightened | worried) (of | about) hurting myself
-  get up (early | the (courage | nerve | energy)) | on the (ground | first | second | third | top) floor
+  get up (early | the (courage | nerve | energy)) | up the stairs (any more | anymore | these days) | on the (ground | first | second | third | top) floor
 `)
 
 export const AN_EVENT = template(

@@ -10,7 +10,8 @@ export const PLAINLY_MEDICINE: Phrasing<Action>[] = [
   {
     action: 'due',
     say: say(`what [else] (do i [still] [have to | need to] | should i | must i | (am i (supposed | meant | due) | have i [still] got | is left | is there) to) take [now | right now | at bedtime | (with | before | after) (breakfast | lunch | dinner | bed)]
-      (what is | is anything | anything | is there anything) due [now] | (do i (have | need) | is there) (anything to take | to take anything) [now]`),
+      (what is | is anything | anything | is there anything) due [now] | (do i (have | need) | is there) (anything [i (need | have) to | to | i should] take | to take anything) [now]
+      [i | i have] [just | already] (took | taken) (it | them [all]) | [all] taken`),
   },
   { action: 'next', say: say('what (do | should) i take next | what is due next') },
   {
@@ -71,7 +72,7 @@ export const ABOUT_A_MEDICINE: Phrasing<Action>[] = [
   },
   {
     action: 'due',
-    say: say(`[<tell>] (what | which) {medicine} ((is | are) (due | left) | (do i | i) [still] [have to | need to] (take | have | need) | should i (take | be taking)) [now | (at | with | before | after) _]
+    say: say(`[<tell>] (what | which) {medicine} ((is | are) [due | left | for] | (do i | i) [still] [have to | need to] (take | have | need) | should i (take | be taking)) [now | (at | with | before | after) _]
       (is | are) [there] [any] {medicine} due [now | yet] | any {medicine} (due | to take) [now] | (is it | it is | ^) time (for | to take) {medicine} [yet | now]
       (do i (have | need) to | should i) take [any] {medicine} [now | yet] | (do i have | have i got | are there) any {medicine} (to take | due) [now]
       i (have not | did not | forgot to | still need to | need to) (take | taken | had) {medicine} [yet] | i (forgot | missed) {medicine}`),

@@ -35,7 +35,8 @@ export function readAppointment(request: Request): AppointmentIntent | undefined
   if (!found) return undefined
   const action =
     found.action === 'day' && said.VAGUE_TIME.isIn(request.rest) ? 'list' : found.action
-  return { route: 'appointment', action, title: toTitle(text, found.slots.title), when }
+  const repeats = said.REPEATING.isIn(words) || undefined
+  return { route: 'appointment', action, title: toTitle(text, found.slots.title), when, repeats }
 }
 
 // The new time follows the first "to" that has nothing but a time after it, which leaves alone

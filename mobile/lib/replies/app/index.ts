@@ -2,12 +2,14 @@ import type { Care } from '@/lib/care/context'
 import { formatClock, formatDate } from '@/lib/rules/format'
 import { toLocal } from '@/lib/rules/local-time'
 import { replyToAway, replyToReturned, replyToStopAlarm } from '../help/commands'
+import { replyToProtected } from '../protection'
 import { replyToSentToday } from '../sent-today'
 import type { Handler } from '../types'
 import { replyToPhrases } from './examples'
+import { offerHelp } from './offer-help'
 import { replyToPace } from './pace'
 
-export const replyToApp: Handler<'app'> = async (care, intent) => {
+export const replyToApp: Handler<'app'> = async (care, intent, turn) => {
   switch (intent.action) {
     case 'open':
       return { say: ARRIVALS[intent.screen], screen: intent.screen }
@@ -29,9 +31,11 @@ export const replyToApp: Handler<'app'> = async (care, intent) => {
     case 'stop-alarm':
       return replyToStopAlarm(care)
     case 'protected':
-      return { say: ARRIVALS['/protection'], screen: '/protection' }
+      return replyToProtected(care)
     case 'sent-today':
       return replyToSentToday(care)
+    case 'unwell':
+      return offerHelp(care, turn)
     case 'repeat':
     case 'undo':
     case 'stop':
