@@ -2,6 +2,7 @@ import { Router } from 'express'
 import { simpleParser, type ParsedMail } from 'mailparser'
 import type { SendMailOptions } from 'nodemailer'
 import MailComposer from 'nodemailer/lib/mail-composer'
+import { createMailAdapters } from '../../../server/src/adapters/mail'
 import { html, page } from '../../../server/src/http/html'
 import {
   MailFailure,
@@ -39,7 +40,7 @@ export async function createMailStandIn({ config, clock }: StandInContext): Prom
     deliver,
     expired: 'none',
     down: false,
-    adapter: [],
+    adapter: createMailAdapters(config.mail, config.publicUrl),
     routes: Router().get(
       SIGN_IN_PATH,
       ({ query }, response) => void response.send(signInPage(String(query.state)))

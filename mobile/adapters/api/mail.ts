@@ -12,14 +12,19 @@ import {
 import { z, type ZodType } from 'zod'
 
 export function createMailGateway(transport: Transport): MailGateway {
-  function post<T>(path: string, body: object, response: ZodType<T>): Promise<T> {
+  function post<T>(
+    path: string,
+    body: object,
+    response: ZodType<T>,
+    timeoutMs = TIMEOUT_MS
+  ): Promise<T> {
     return transport.json({
       sends: 'mail',
       method: 'POST',
       path,
       body,
       response,
-      timeoutMs: TIMEOUT_MS,
+      timeoutMs,
     })
   }
 
@@ -42,9 +47,11 @@ export function createMailGateway(transport: Transport): MailGateway {
     startSignIn: async (request) => (await post('/mail/sign-in', request, signInPage)).url,
     redeem: (request) => post('/mail/token', request, mailConnection),
     refresh: async (token) => (await post('/mail/refresh', { token }, mailToken)).token,
-    revoke: (token) => post('/mail/revoke', { token }, z.void()),
+    revoke: (token) => post('/mail/revoke', { token }, z.void(), REVOKE_TIMEOUT_MS),
   }
 }
 
 // Longer than the server waits for a provider, so that its reason arrives.
 const TIMEOUT_MS = 25_000
+// Disconnecting and wiping wait for this, and go on without it.
+const REVOKE_TIMEOUT_MS = 4000

@@ -31,7 +31,6 @@ export function ReplyEditor({ draft }: { draft: MailDraft }): ReactNode {
   const isLocked = unconfirmed || isSending
 
   function type(words: string): void {
-    hush()
     setTyped({ text: words, revision })
     void attempt(() => typeIntoDraft(care, messageId, words))
   }
@@ -70,6 +69,7 @@ export function ReplyEditor({ draft }: { draft: MailDraft }): ReactNode {
         className="min-h-48"
         readOnly={isLocked}
         value={text}
+        onFocus={hush}
         onChange={type}
       />
       {!isLocked && (

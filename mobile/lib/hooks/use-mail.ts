@@ -28,11 +28,10 @@ export function useMailVoice(): MailVoice {
   const conversation = useConversation()
   return {
     async say(reply) {
+      conversation.hush()
       const words = await orTrouble(async () => reply(care))
-      conversation.announce({ ...words, key: KEY, rank: 'other', route: 'email' })
+      conversation.announce({ ...words, key: 'email', rank: 'other', route: 'email' })
     },
-    hush: () => conversation.withdraw(KEY),
+    hush: () => conversation.hush(),
   }
 }
-
-const KEY = 'email'

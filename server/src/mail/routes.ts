@@ -13,7 +13,7 @@ import { authenticateDevice } from '../devices/authenticate'
 import { html, page } from '../http/html'
 import { parse } from '../http/request'
 import type { Services } from '../services'
-import { explainFailures } from './errors'
+import { explainFailures, mailError } from './errors'
 import { listUnread, openMessage } from './inbox'
 import { sendOnce, statusOfSend } from './send'
 import { redeemTicket, returnFromProvider, startSignIn } from './sign-in'
@@ -29,13 +29,16 @@ export function mailRoutes(services: Services): Router {
     return clientId
   }
 
-  async function signedIn<T extends { token: string }>(
-    request: Request,
-    schema: ZodType<T>
-  ): Promise<[Account, Omit<T, 'token'>]> {
+  async function accountOf(request: Request): ReturnType<typeof openToken> {
     await admit(request)
-    const { token, ...body } = parse(schema, request.body)
-    return [await openToken(services, token), body]
+    return openToken(services, parse(mailToken, request.body).token)
+  }
+
+  async function signedIn<T>(request: Request, schema: ZodType<T>): Promise<[Account, T]> {
+    const account = await accountOf(request)
+    // Providers count failed sign-ins, and some report an old token as an outage.
+    if (account.isStale) throw mailError('mail_token_stale')
+    return [account, parse(schema, request.body)]
   }
 
   router.get('/mail/providers', async (request, response) => {
@@ -62,13 +65,13 @@ export function mailRoutes(services: Services): Router {
   })
 
   router.post('/mail/refresh', async (request, response) => {
-    const [{ provider, grant }] = await signedIn(request, mailToken)
+    const { provider, grant } = await accountOf(request)
     const renewed = { provider, grant: await provider.signIn.refresh(grant) }
     response.json({ token: await sealToken(services, renewed) })
   })
 
   router.post('/mail/revoke', async (request, response) => {
-    const [{ provider, grant }] = await signedIn(request, mailToken)
+    const { provider, grant } = await accountOf(request)
     await provider.signIn.revoke(grant)
     response.status(204).end()
   })

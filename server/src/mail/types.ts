@@ -5,7 +5,11 @@ export type MailAdapters = MailProvider[]
 export type MailProvider = { id: string; name: string; signIn: MailSignIn; mailbox: Mailbox }
 
 export type Login = { address: string; accessToken: string }
-export type Grant = Login & { refreshToken: string | null }
+export type Grant = Login & {
+  refreshToken: string | null
+  /** How long the access token lasts from when it was given, if the provider says. */
+  lifetimeSeconds?: number
+}
 
 export interface MailSignIn {
   pageUrl(state: string, verifier: string): string

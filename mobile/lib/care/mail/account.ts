@@ -49,12 +49,12 @@ export async function disconnectMail(care: Care): Promise<void> {
   forgetMailbox(care)
 }
 
-/** Asks the provider to end the sign-in, without waiting: the token is deleted in any case. */
+/** Asks the provider to end the sign-in. It never fails, since the token is deleted in any case. */
 export async function revokeMailAccess(care: Care): Promise<void> {
   const token = await findEmailAccount(care.db)
     .then((account) => account && care.adapters.secrets.get(account.tokenRef))
     .catch(() => null)
-  if (token) void care.api.mail.revoke(token).catch(() => undefined)
+  if (token) await care.api.mail.revoke(token).catch(() => undefined)
 }
 
 const VERIFIER_KEY = 'mail-verifier'

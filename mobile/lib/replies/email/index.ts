@@ -1,9 +1,10 @@
 import { listMailDrafts } from '@/db/mail-drafts'
 import type { Care } from '@/lib/care/context'
-import { findUnreadFrom } from '@/lib/care/mail/inbox'
+import { findUnreadFrom, listUnread } from '@/lib/care/mail/inbox'
 import { mailState } from '@/lib/care/mail/state'
 import { readAnswer } from '@/lib/intents/answers'
 import type { IntentOf } from '@/lib/intents/types'
+import { placeIn } from '@/lib/rules/mail/commands'
 import { pickBySender } from '@/lib/rules/mail/sender'
 import type { Handler, Reply } from '../types'
 import { readBackDraft, startReply } from './drafting'
@@ -24,6 +25,8 @@ async function route(
     const [draft] = await listMailDrafts(care.db)
     if (draft) return readBackDraft(care, draft.messageId)
   }
+  if (/\b(?:delete|forward|archive)\b/i.test(text) && !sender)
+    return { say: "I can read and answer your email, but I can't delete or forward it." }
   switch (action) {
     case 'next':
       return readNext(care)
@@ -36,12 +39,16 @@ async function route(
         say: `I can reply to an email, but I can't start a new one. To hear what has come, say "any new email?"`,
       }
     case 'read':
-      if (sender) return readFrom(care, sender)
-      mailState(care).setState({ passed: [] })
-      return readNext(care)
+      return sender ? readFrom(care, sender) : readByPlace(care, placeIn(text))
     default:
       return sender ? readFrom(care, sender) : checkInbox(care)
   }
+}
+
+async function readByPlace(care: Care, place: number): Promise<Reply> {
+  const found = (await listUnread(care)).messages[place]
+  mailState(care).setState({ passed: [] })
+  return found ? readEmail(care, found.id) : checkInbox(care)
 }
 
 async function readFrom(care: Care, sender: string): Promise<Reply> {

@@ -7,6 +7,7 @@ import { readInboxCommand } from '@/lib/rules/mail/commands'
 import { choicesAfter, wordsToRead } from '@/lib/rules/mail/reading'
 import type { MailMessage } from '@clementine/contract/mail'
 import type { Expectation, Reply } from '../types'
+import { askYesNo } from '../yes-no'
 import { startReply } from './drafting'
 import { orTrouble } from './trouble'
 
@@ -17,20 +18,15 @@ export async function checkInbox(care: Care): Promise<Reply> {
   const senders = formatList([...new Set(messages.slice(0, 3).map(({ sender }) => sender))])
   const question = total === 1 ? 'Shall I read it?' : 'Shall I read the newest?'
   const from = total > 3 ? '. The latest are from' : ', from'
+  const read = (): Promise<Reply> => orTrouble(() => readEmail(care, messages[0].id))
   return {
+    ...askYesNo(
+      question,
+      read,
+      () => ({ say: 'All right.' }),
+      (text) => (readInboxCommand(text) === 'read' ? read() : null)
+    ),
     say: `You have ${formatCount(total, 'unread email')}${from} ${senders}. ${question}`,
-    expect: {
-      kind: 'yes-no',
-      phrases: messages.map(({ sender }) => sender),
-      again: question,
-      async answer({ text }) {
-        const answer = readAnswer(text, 'yes-no')
-        if (answer === 'no') return { say: 'All right.' }
-        const isWanted =
-          answer === 'yes' || /^\W*(?:yes\W+)?read (?:it|them)(?:\W+please)?\W*$/i.test(text)
-        return isWanted ? orTrouble(() => readEmail(care, messages[0].id)) : null
-      },
-    },
   }
 }
 
@@ -71,6 +67,7 @@ function whatNext(care: Care, message: MailMessage): Expectation {
       switch (readInboxCommand(text)) {
         case 'next':
           return orTrouble(() => readNext(care))
+        case 'read':
         case 'again':
           return readOut(care, message)
         case 'rest':

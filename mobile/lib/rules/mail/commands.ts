@@ -12,6 +12,13 @@ export function readInboxCommand(text: string): keyof typeof READING | null {
   return match(READING, text)
 }
 
+/** 1 for "read the second one", and 0 when no place is named. */
+export function placeIn(text: string): number {
+  return PLACES.findIndex((place) => text.toLowerCase().includes(place)) + 1
+}
+
+const PLACES = ['second', 'third', 'fourth', 'fifth']
+
 const DRAFTING = {
   more: /^(?:(?:add|say) (?:some |a bit |a little )?more(?: to it)?|add(?: something(?: else)?| to it)?|more|continue|keep going|carry on|(?:im )?not (?:done|finished)(?: yet)?)$/,
   'delete-last':
@@ -25,6 +32,7 @@ const DRAFTING = {
 }
 
 const READING = {
+  read: /^(?:yes )?read (?:it|them)(?: out| to me)?$/,
   next: /^(?:(?:read )?(?:the )?next(?: one| e ?mail| message)?|skip (?:this|that) (?:one|e ?mail|message))$/,
   again: /^(?:(?:(?:read|say) (?:it |that )?)?again|repeat(?: it| that)?|once more)$/,
   rest: /^(?:(?:read )?(?:me )?the rest(?: of it)?|read (?:more|on)|keep reading)$/,

@@ -7,7 +7,7 @@ import {
   type OAuth2Tokens,
 } from 'arctic'
 import { z } from 'zod'
-import { MailFailure, type MailSignIn } from '../../mail/types'
+import { MailFailure, type Grant, type MailSignIn } from '../../mail/types'
 import type { ProviderSettings } from '../../mail/settings'
 
 export function createOAuthSignIn(settings: ProviderSettings, callbackUrl: string): MailSignIn {
@@ -31,19 +31,14 @@ export function createOAuthSignIn(settings: ProviderSettings, callbackUrl: strin
         const tokens = await client.validateAuthorizationCode(settings.tokenUrl, code, verifier)
         return {
           address: await addressOf(tokens, settings.userInfoUrl),
-          accessToken: tokens.accessToken(),
-          refreshToken: refreshTokenOf(tokens),
+          ...tokensOf(tokens, null),
         }
       }),
     refresh: ({ address, refreshToken }) =>
       ask(async () => {
         if (!refreshToken) throw new MailFailure('refused', 'no_refresh_token')
         const tokens = await client.refreshAccessToken(settings.tokenUrl, refreshToken, [])
-        return {
-          address,
-          accessToken: tokens.accessToken(),
-          refreshToken: refreshTokenOf(tokens) ?? refreshToken,
-        }
+        return { address, ...tokensOf(tokens, refreshToken) }
       }),
     revoke: ({ accessToken, refreshToken }) =>
       ask(async () => {
@@ -81,8 +76,15 @@ function explain(error: Error): MailFailure {
   )
 }
 
-function refreshTokenOf(tokens: OAuth2Tokens): string | null {
-  return tokens.hasRefreshToken() ? tokens.refreshToken() : null
+function tokensOf(
+  tokens: OAuth2Tokens,
+  earlierRefreshToken: string | null
+): Omit<Grant, 'address'> {
+  return {
+    accessToken: tokens.accessToken(),
+    refreshToken: tokens.hasRefreshToken() ? tokens.refreshToken() : earlierRefreshToken,
+    lifetimeSeconds: 'expires_in' in tokens.data ? Number(tokens.data.expires_in) : undefined,
+  }
 }
 
 async function addressOf(tokens: OAuth2Tokens, userInfoUrl?: string): Promise<string> {

@@ -27,9 +27,9 @@ export function outline(headers: Buffer, root: Part, fetched: Map<string, Buffer
       const parts = children.map((child) => `--${boundary}\r\n${write(child, child.part!)}\r\n`)
       return `Content-Type: ${token(part.type)}; boundary=${boundary}\r\n\r\n${parts.join('')}--${boundary}--`
     }
-    if (children.length === 0) return `${describe(part)}\r\n\r\n${section(key)}`
-    const inner = withoutContentFields(section(`${numberOf(key)}.HEADER`))
-    return `Content-Type: message/rfc822\r\n\r\n${inner}${write(children[0], `${numberOf(key)}.TEXT`)}`
+    if (children.length === 0 || isWholeBody(key)) return `${describe(part)}\r\n\r\n${section(key)}`
+    const inner = withoutContentFields(section(`${key}.HEADER`))
+    return `Content-Type: message/rfc822\r\n\r\n${inner}${write(children[0], `${key}.TEXT`)}`
   }
 
   return Buffer.from(
@@ -41,6 +41,7 @@ export function outline(headers: Buffer, root: Part, fetched: Map<string, Buffer
 const MOST_BYTES = 4_000_000
 const MOST_PARTS = 100
 const HEADER_BYTES = 64_000
+const OPENING_BYTES = 200_000
 // Some servers only estimate sizes.
 const SPARE_BYTES = 10_000
 
@@ -49,15 +50,16 @@ function sectionsOf(part: Part, key: string): Section[] {
   if (part.type.startsWith('multipart/'))
     return children.flatMap((child) => sectionsOf(child, child.part!))
   if (children.length > 0) {
-    const header = { key: `${numberOf(key)}.HEADER`, maxLength: HEADER_BYTES }
-    return [header, ...sectionsOf(children[0], `${numberOf(key)}.TEXT`)]
+    if (isWholeBody(key)) return [{ key, maxLength: OPENING_BYTES }]
+    const header = { key: `${key}.HEADER`, maxLength: HEADER_BYTES }
+    return [header, ...sectionsOf(children[0], `${key}.TEXT`)]
   }
   return holdsWords(part) ? [{ key, maxLength: 2 * (part.size ?? 0) + SPARE_BYTES }] : []
 }
 
-// The only part of a message is its text, and also its part 1.
-function numberOf(key: string): string {
-  return key.replace(/TEXT$/, '1')
+// Servers disagree on how to number the parts of a forward that is a message's whole body.
+function isWholeBody(key: string): boolean {
+  return key.endsWith('TEXT')
 }
 
 function holdsWords({ type, disposition }: Part): boolean {

@@ -1,10 +1,10 @@
-import { compile, type FormatCallback } from 'html-to-text'
+import { compile, type DomNode, type FormatCallback } from 'html-to-text'
 import type { Attachment, ParsedMail } from 'mailparser'
 
 /** The message as plain lines, with quotations marked by ">". */
 export function bodyText(mail: ParsedMail, hasAlternatives: boolean): string {
   const loose = mail.attachments.filter(isLooseText).map(({ content }) => content.toString())
-  const written = mail.text?.trim() ? mail.text : loose.join('\n\n')
+  const written = (mail.text?.trim() ? mail.text : loose.join('\n\n')).slice(0, LONGEST_PART)
   const plain = MARKUP.test(written) ? fromHtml(written) : written
   if (!mail.html) return plain
   const shown = fromHtml(mail.html)
@@ -28,9 +28,18 @@ const STUB =
   /\b(?:support|display|view|read|enable|capable)\b.{0,60}\b(?:html|browser)\b|\bhtml\b.{0,30}\b(?:viewer|client|reader|compatible|capable|only)\b/is
 const HIDDEN = /display\s*:\s*none|visibility\s*:\s*hidden|(?:^|[;\s])opacity\s*:\s*0(?![.\d])/i
 const BLOCKS = ['div', 'table', 'tr', 'li', 'dt', 'dd', 'center', 'address', 'caption']
-const PARAGRAPHS = ['p', 'ul', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6']
+const PARAGRAPHS = ['p', 'ul', 'ol', 'h1', 'h2', 'h3', 'h4', 'h5', 'h6']
 
-const fromHtml = compile({
+const MOST_TAGS = 10_000
+const LONGEST_PART = 500_000
+
+// Anyone can send mail, and parsing takes the square of its depth from a process that sends alerts.
+function fromHtml(html: string): string {
+  const start = html.replace(/;base64,[\w+/=\r\n]+/g, '').slice(0, LONGEST_PART)
+  return convert(start.split('<', MOST_TAGS).join('<'))
+}
+
+const convert = compile({
   wordwrap: false,
   limits: { maxDepth: 300, ellipsis: '' },
   formatters: {
@@ -42,13 +51,13 @@ const fromHtml = compile({
     line: block(1),
     passage: block(2),
     quotation: visible((element, walk, builder) => {
-      // Gmail's indent button makes a blockquote without a border.
-      const mark = /^(?!.*border-left).*border:\s*none/is.test(styleOf(element)) ? '' : '> '
       builder.openBlock({ leadingLineBreaks: 1 })
       walk(element.children, builder)
       builder.closeBlock({
         trailingLineBreaks: 2,
-        blockTransform: (text) => text.trim().replace(/^/gm, mark),
+        blockTransform: beginsQuote(element)
+          ? (text) => text.trim().replace(/^/gm, '> ')
+          : undefined,
       })
     }),
   },
@@ -80,7 +89,19 @@ function visible(format: FormatCallback): FormatCallback {
   }
 }
 
-function styleOf(element: Parameters<FormatCallback>[0]): string {
+function beginsQuote(element: DomNode): boolean {
+  for (let outer = element.parent; outer; outer = outer.parent) if (isQuote(outer)) return false
+  return isQuote(element)
+}
+
+// Gmail's indent button makes a blockquote without a border.
+function isQuote(element: DomNode): boolean {
+  return (
+    element.name === 'blockquote' && !/^(?!.*border-left).*border:\s*none/is.test(styleOf(element))
+  )
+}
+
+function styleOf(element: DomNode): string {
   return element.attribs?.style ?? ''
 }
 

@@ -5,7 +5,7 @@ export function isDeliveryReport(mail: ParsedMail): boolean {
   return (
     mail.attachments.some(isReportPart) ||
     mail.headers.has('x-failed-recipients') ||
-    /^mailer-daemon\b/i.test(mail.from?.value[0]?.address ?? '')
+    /\bmailer-daemon\b/i.test(mail.from?.text ?? '')
   )
 }
 

@@ -31,7 +31,7 @@ export function replyTargetOf(mail: ParsedMail): ReplyTarget | null {
 export function peopleIn(header?: AddressObject): { name: string; address: string }[] {
   return (header?.value ?? [])
     .flatMap((entry) => entry.group ?? entry)
-    .map(({ name, address = '' }) => ({ name, address: address.slice(0, 300) }))
+    .map(({ name, address = '' }) => ({ name: name.slice(0, 300), address: address.slice(0, 300) }))
 }
 
 const UNDECODED = /=\?[\w-]*\?[bq]\?\S*/gi

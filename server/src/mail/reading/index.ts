@@ -30,7 +30,7 @@ export async function readMessage(source: Buffer): Promise<Omit<MailMessage, 'id
 
 type Content = { mail: ParsedMail; body: string[]; rest: string[]; files: Attachment[] }
 
-const LONGEST_TEXT = 200_000
+const LONGEST_TEXT = 100_000
 const LONGEST_READING = 20_000
 const DEEPEST_FORWARD = 5
 const MOST_FORWARDS = 10

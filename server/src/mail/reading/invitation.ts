@@ -24,9 +24,10 @@ function describeEvent(calendar: ICAL.Component): string {
   const { summary, location, startDate } = new ICAL.Event(component)
   const method = String(calendar.getFirstPropertyValue('method')).toUpperCase()
   const place = speakableLine(location ?? '')
+  const zone = component.getFirstProperty('dtstart')?.getFirstParameter('tzid')
   const details = [
     speakableLine(summary ?? ''),
-    startDate && `on ${describeStart(startDate)}`,
+    startDate && `on ${describeStart(startDate, zone ?? startDate.zone.tzid)}`,
     place && (place === 'a link' ? 'online' : `at ${place}`),
   ]
   const lead = LEADS[method] ?? 'It has a calendar event'
@@ -34,12 +35,15 @@ function describeEvent(calendar: ICAL.Component): string {
 }
 
 // The listener's zone is not known here, so the time is told with the zone that it was given in.
-function describeStart({ year, month, day, hour, minute, isDate, zone }: ICAL.Time): string {
+function describeStart(
+  { year, month, day, hour, minute, isDate }: ICAL.Time,
+  zone: string
+): string {
   const moment = new Date(Date.UTC(year, month - 1, day, hour, minute)).toLocaleString('en-US', {
     dateStyle: 'full',
     timeStyle: isDate ? undefined : 'short',
     timeZone: 'UTC',
   })
-  const place = speakableLine(zone.tzid.replace(/^.*\//, '').replace(/ (?:standard )?time$/i, ''))
+  const place = speakableLine(zone.replace(/^.*\//, '').replace(/ (?:standard )?time$/i, ''))
   return speakableLine(isDate || place === 'floating' ? moment : `${moment} ${place} time`)
 }

@@ -7,11 +7,12 @@ export type Marker = {
   subject: string
 }
 
-export function markerAt(lines: string[], at: number): Marker | null {
+/** `inQuote` is for lines whose ">" marks have been taken off. */
+export function markerAt(lines: string[], at: number, inQuote: boolean = false): Marker | null {
   const line = lines[at].trim()
   if (!line || line.length > LONGEST_LINE) return null
   const kind = bannerKind(line)
-  if (!kind) return headerBlockAt(lines, at) ?? attributionAt(lines, at)
+  if (!kind) return headerBlockAt(lines, at) ?? attributionAt(lines, at, inQuote)
   const headers = headerBlockAt(lines, nextFilled(lines, at + 1), 1)
   return { end: at + 1, author: '', subject: '', ...headers, kind }
 }
@@ -25,7 +26,10 @@ export function nextFilled(lines: string[], from: number): number {
 /** A subject without its "Re:" and "Fwd:", and what the first of them says it is. */
 export function readSubject(subject: string): { kind: 'reply' | 'forward' | 'new'; topic: string } {
   let kind: 'reply' | 'forward' | undefined
-  let topic = subject.trim().replace(/^\[(fwd?:.*)\]$/i, '$1')
+  let topic = subject
+    .slice(0, LONGEST_LINE)
+    .trim()
+    .replace(/^\[(fwd?:.*)\]$/i, '$1')
   for (let found = PREFIX.exec(topic); found; found = PREFIX.exec(topic)) {
     kind ??= found[1] ? 'reply' : 'forward'
     topic = topic.slice(found[0].length)
@@ -75,6 +79,7 @@ function headerBlockAt(lines: string[], start: number, fewest: number = 2): Mark
   let end = start
   for (let at = start; at < Math.min(lines.length, start + 200); at++) {
     const field = fieldOf(lines[at])
+    if (field?.name === 'from' && 'from' in found) break
     if (field) {
       found[field.name] ??= field.value
       count++
@@ -90,7 +95,11 @@ function headerBlockAt(lines: string[], start: number, fewest: number = 2): Mark
   const hasAddress = /@/.test(`${found.from}${found.to}`)
   const isMail = 'from' in found && ('subject' in found || hasAddress)
   const isRaw = 'machine' in found && lines.slice(start, end).some((line) => /^\w+-\S+:/.test(line))
-  if (count < fewest || !(isMail || isRaw || fewest === 1)) return null
+  if (
+    count < fewest ||
+    !(isMail || isRaw || (fewest === 1 && ('from' in found || 'subject' in found)))
+  )
+    return null
   return { kind: 'quote', end, author: nameIn(found.from ?? ''), subject: found.subject ?? '' }
 }
 
@@ -110,37 +119,64 @@ const OPENING = /^(?:On|Le|Am|El|Il|Em|Op|Den|På|W dniu|Dne|Vào|At|In a messag
 const MOMENT = /\d{1,2}[:.]\d{2}|\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}/
 const ADDRESS = /[^\s<>"[(:]{1,64}@[\w.-]+/
 
+const DATED = /\d{4}|\d[/.]\d+[/.]\d/
+const NEW_OPENING = /^(?:On|Le|Am|El|Il|Em|Op|Den) |^\d{1,4}[./年-]\d{1,2}[./月-]/
+const LONGEST_NAME = 8
+
 // "On Monday, Ana <ana@example.com> wrote:", which may be wrapped over three lines.
-function attributionAt(lines: string[], start: number): Marker | null {
+function attributionAt(lines: string[], start: number, inQuote: boolean): Marker | null {
   for (let end = start + 1; end <= start + 3 && lines[end - 1]?.trim(); end++) {
     const text = lines.slice(start, end).join(' ').trim()
     if (text.length > LONGEST_LINE) break
-    const isLater = end > start + 1 && OPENING.test(lines[end - 1]) && /^\D/.test(lines[end - 1])
-    if (isLater || (end > start + 1 && /^\d{1,4}[./年-]\d/.test(lines[end - 1]))) break
-    if (isAttribution(text, /^\s*>/.test(lines[nextFilled(lines, end)] ?? '')))
-      return { kind: 'quote', end, author: authorOf(text), subject: '' }
-    if (!OPENING.test(text) || !/\d{4}|\d[/.]\d+[/.]\d/.test(text)) break
+    if (isAttribution(text, inQuote || /^\s*>/.test(lines[nextFilled(lines, end)] ?? ''))) {
+      const author = authorOf(text)
+      if (author.split(' ').length > LONGEST_NAME) break
+      const isVerbWrapped = /^\s*(?:wrote|a écrit ?|schrieb|escribió|написал):\s*$/.test(
+        lines[end] ?? ''
+      )
+      return { kind: 'quote', end: isVerbWrapped ? end + 1 : end, author, subject: '' }
+    }
+    const isSentence = /\p{Ll}{5}[.!?](?: \p{Lu}|$)|[!?]$/u.test(text)
+    if (
+      isSentence ||
+      !OPENING.test(text) ||
+      !DATED.test(text) ||
+      NEW_OPENING.test(lines[end] ?? '')
+    )
+      break
   }
   return null
 }
 
 function isAttribution(line: string, beforeQuote: boolean): boolean {
-  const text = line.replace(/^-{2,}\s*(.*?)\s*(?:-{2,}|:)$/, '$1:')
-  if (!/[:：]$/.test(text)) return false
-  const [wrote, hasAddress, hasMoment] = [WROTE, ADDRESS, MOMENT].map((sign) => sign.test(text))
-  if (beforeQuote) return wrote || hasAddress || /^Quoting /.test(text)
-  // With no ">" to confirm it, "On Monday the doctor wrote:" is the sender's own sentence.
-  const isStamped = hasMoment && OPENING.test(text) && /\d{4}|\d\/\d+\/\d/.test(text)
-  return wrote ? hasAddress || isStamped || line.startsWith('--') : isStamped && />\s*:$/.test(text)
+  const text = line.startsWith('--') ? line.replace(/^-+ */, '').replace(/(?<!-)--+$/, ':') : line
+  if (!/[:：>]$/.test(text)) return false
+  const isStamped = MOMENT.test(text) && DATED.test(text)
+  const endsInAddress = /@[\w.-]+>\)?\s*[:：]?$/.test(text)
+  if (text.endsWith('>')) return beforeQuote && isStamped && endsInAddress
+  if (!WROTE.test(text)) return endsInAddress && (isStamped || beforeQuote)
+  const isSigned = /<[^<>]*@[^<>]*>/.test(text) || line.startsWith('--')
+  if (isSigned || (isStamped && OPENING.test(text) && /\d:\d\d|@/.test(text))) return true
+  // "Here is what the doctor wrote:" is the sender's own sentence.
+  const isName = /^(?:\p{Lu}\S* )*\S+$/u.test(authorOf(text))
+  return beforeQuote && (isName || DATED.test(text) || ADDRESS.test(text))
 }
 
 function authorOf(attribution: string): string {
+  const nameFirst = /^(\D+) (?:schrieb am|wrote on|skrev den|schreef op) /.exec(attribution)?.[1]
+  if (nameFirst) return nameIn(nameFirst)
   const afterMoment = attribution
     .replace(/<\s*[^<>]*>/g, (address) => (/^\W*</.test(attribution) ? address : ''))
-    .replace(/^.*(?:\d[:.]\d\d|\b\d{4}|\d\/\d\d)\b(?:\s*[ap]\.?m\b\.?)?(?: [A-Z]{2,3}T\b)?/is, '')
+    .replace(
+      /^.*(?:\d[:.]\d\d|\b\d{4}|\d[/-]\d\d?)\b(?:\s*[ap]\.?m\b\.?)?(?: [A-Z]{2,3}T\b)?/is,
+      ''
+    )
   const name = afterMoment
     .replace(WROTE, '')
-    .replace(/Quoting|пользователь|użytkownik|het volgende|heeft|Uhr|님이/g, '')
+    .replace(
+      /Quoting|пользователь|użytkownik|het volgende|heeft|Uhr|님이| от |，|^[\w ]+ Time,/g,
+      ''
+    )
   return nameIn(name) || (ADDRESS.exec(attribution)?.[0] ?? '')
 }
 

@@ -5,19 +5,26 @@ import { isUtf8 } from 'node:buffer'
 /** Parses a message, mending the faults of real mail programs that would lose or garble its text. */
 export async function parseMessage(source: Buffer): Promise<ParsedMail> {
   const { head, body } = cutAtBody(source)
-  const whole = `${withWorkingType(head, body)}\n\n${body}`
+  const whole = withWorkingTypes(`${head}\n\n${body}`)
+    .replace(ODD_DISPOSITION, '$1 inline')
+    .replace(ODD_ENCODING, (_, field, base64) => `${field} ${base64 ?? 'quoted-printable'}`)
   const mail = await parse(whole)
   if (!isMislabelled(`${mail.text ?? ''}${mail.html || ''}`)) return mail
   const charset = legacyCharset(whole)
   return parse(
-    whole.replace(/(charset\s*=\s*"?)(?:(?:us-)?ascii|utf-?8)/gi, `$1${charset}`),
+    whole.replace(CHARSET, (label, name: string) =>
+      isLegacy(name) ? label : label.replace(name, charset)
+    ),
     charset
   )
 }
 
 export function parseHeaders(source: Buffer): Promise<ParsedMail> {
-  return parse(`${cutAtBody(source).head}\n\n`)
+  return parse(`${cutAtBody(source.subarray(0, LONGEST_HEAD)).head}\n\n`)
 }
+
+// mailparser throws on a huge header, and one such message must not fail a whole list.
+const LONGEST_HEAD = 100_000
 
 // Sources are handled as Latin-1 strings here, which keeps one character for each byte.
 function parse(source: string, defaultTextCharset?: string): Promise<ParsedMail> {
@@ -52,9 +59,14 @@ function asUtf8(line: string, charset: string): string {
   return isUtf8(bytes) ? line : Buffer.from(iconv.decode(bytes, charset)).toString('latin1')
 }
 
+const CHARSET = /charset ?= ?(?:3D)?["']?([\w-]{1,40})/gi
+
+function isLegacy(charset: string): boolean {
+  return !/utf|ascii/i.test(charset) && iconv.encodingExists(charset)
+}
+
 function legacyCharset(source: string): string {
-  const named = /charset\s*=\s*(?:3D)?"?(?!3D|utf|us-ascii|ascii)([\w-]+)/i.exec(source)?.[1]
-  return named && iconv.encodingExists(named) ? named : 'windows-1252'
+  return [...source.matchAll(CHARSET)].map(([, name]) => name).find(isLegacy) ?? 'windows-1252'
 }
 
 // Real UTF-8 with a damaged byte still has more good letters than bad ones.
@@ -63,16 +75,26 @@ function isMislabelled(text: string): boolean {
   return broken > (text.match(/[^\0-\x7f\ufffd]/g)?.length ?? 0)
 }
 
-const TYPE_HEADER = /^content-type[ \t]*:(.*(?:\r?\n[ \t].*)*)/im
+const TYPE_HEADER = /^content-type[ \t]*:(.*(?:\r?\n[ \t].*)*)/gim
+const ODD_DISPOSITION = /^(content-disposition:) *(?!attachment|inline)[\w-]+(?=\r?$)/gim
+const ODD_ENCODING = /^(content-transfer-encoding:)[ "']*(?:quoted.?printable|(base64)).*/gim
+const MOST_MENDED = 50
 
 // A boundary that never appears, or a type such as "text", would leave the message empty.
-function withWorkingType(head: string, body: string): string {
-  return head.replace(TYPE_HEADER, (header, value: string) => {
-    const multipart = /^\s*(multipart\/\w+)/i.exec(value)?.[1]
-    if (!multipart) return header.replace(/:\s*(?:text|plain)?\s*(?=;|$)/i, ': text/plain')
-    const declared = /boundary\s*=\s*(?:"([^"]+)"|([^\s;]+))/i.exec(value)
-    if (declared && body.includes(`--${declared[1] ?? declared[2]}`)) return header
-    const used = /^--([^\s"]{1,200})[ \t]*\r?\n[\w-]+:/m.exec(body)?.[1]
-    return `Content-Type: ${used ? `${multipart}; boundary="${used}"` : 'text/plain'}`
+function withWorkingTypes(source: string): string {
+  let seen = 0
+  return source.replace(TYPE_HEADER, (header, folded: string, at: number) => {
+    if (++seen > MOST_MENDED) return header
+    const value = folded.replace(/\s+/g, ' ').trim()
+    if (/^(?:text|plain)? ?(?:;|$)/i.test(value))
+      return `Content-Type: ${value.replace(/^\w*/, 'text/plain')}`
+    const multipart = /^multipart\/\w+/i.exec(value)?.[0]
+    if (!multipart) return header
+    const below = source.slice(at)
+    const declared = /boundary ?= ?(?:"([^"]+)"|([^\s;]+))/i.exec(value)
+    if (declared && below.includes(`--${declared[1] ?? declared[2]}`)) return header
+    const used = /^--([^\s"]{1,200})[ \t]*\r?\n[\w-]+:/m.exec(below)?.[1]
+    const isItsOwn = used && !source.slice(0, at).includes(`--${used}`)
+    return `Content-Type: ${isItsOwn ? `${multipart}; boundary="${used}"` : 'text/plain'}`
   })
 }

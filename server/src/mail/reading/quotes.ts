@@ -4,8 +4,7 @@ export type MessageKind = 'reply' | 'forward' | 'new'
 
 /** Parts what the sender wrote or forwarded from what they only quoted. No sentence is dropped. */
 export function splitQuoted(text: string, kind: MessageKind): { fresh: string; quoted: string } {
-  // Mailbox files put ">" before a line that starts with "From".
-  const lines = text.replace(/^(?<!>.{0,200}\n)>(?=From )/gm, '').split('\n')
+  const lines = linesOf(text)
   const fresh: string[] = []
   const quoted: string[] = []
   for (let at = 0; at < lines.length;) {
@@ -38,6 +37,21 @@ export function introduce(lead: string, author: string, subject: string): string
   return `${lead}${author && ` from ${author}`}${topic && `, about ${topic}`}`
 }
 
+// Mailbox files put ">" before a line that starts with "From".
+const ESCAPED_FROM = /^(?=>From )(?<!>.{0,200}\n)>/gm
+// Some phones begin the quotation on the line where the answer ends.
+const RUN_ON =
+  /(?<=[\p{L}.!?)]) ?(?=On (?:\w{3,9},? )?(?:\w{3,9}\.? \d|\d{1,2} \w{3}).{5,120} wrote: *$|-{4,8} ?Original message)/gmu
+
+function linesOf(text: string): string[] {
+  return text
+    .replace(/[ \t\u00a0]{3,}/g, '  ')
+    .replace(/\n(?:[ \t\u00a0]*\n)+/g, '\n\n')
+    .replace(ESCAPED_FROM, '')
+    .replace(RUN_ON, '\n')
+    .split('\n')
+}
+
 function isQuoted(line: string): boolean {
   return /^\s{0,8}>/.test(line)
 }
@@ -67,7 +81,7 @@ function narrate(lines: string[], isForward: boolean): string {
   const told: string[] = []
   let isFirst = true
   for (let at = 0; at < lines.length;) {
-    const marker = markerAt(lines, at)
+    const marker = markerAt(lines, at, true)
     if (marker) told.push('', heading(marker, isForward && isFirst), '')
     else told.push(lines[at])
     isFirst &&= !marker

@@ -8,7 +8,9 @@ export function speakableParagraphs(text: string): string[] {
     .map((line) => (WORDS.test(line) ? line : ''))
     .join('\n')
     .split(/\n{2,}/)
-    .map(joinLines)
+    .map((paragraph) =>
+      joinLines(paragraph).replace(/^(?=a link|some links)./, (first) => first.toUpperCase())
+    )
     .filter((paragraph, at, all) => paragraph && paragraph !== all[at - 1])
 }
 
@@ -39,7 +41,7 @@ const NOT_READ = [
 ]
 
 const LINK =
-  /\b(?:(?:https?|s?ftp|file|webcal):\/\/|www\.|(?<![@.-])(?:[a-z\d-]{1,63}\.){1,5}(?:com|org|net|gov|edu|info|io|co|uk|ly|gl|me|us|be|de|fr)\/(?=\w))(?:[^\s<>"()[\]\u3000-\u9fff]|\(\w{1,60}\))*(?:[\w/=#%&-]|\(\w{1,60}\))/gi
+  /\b(?:(?:https?|s?ftp|file|webcal):\/\/|www\.|(?<![@.-])(?:[a-z\d-]{1,63}\.){1,5}(?:com|org|net|gov|edu|info|app|io|co|uk|ly|gl|me|us|be|de|fr|ca|au|nz|ie|eu|nl|es|ru|jp)\/(?=\w))(?:[^\s<>"()[\]\u3000-\u9fff]|\(\w{1,60}\))*(?:[\w/=#%&\u00c0-\u1fff-]|\(\w{1,60}\))/gi
 const WRAPPED_LINK = /(https?:\/\/\S{50,2000})((?:\n(?=\S*[/=&%_])[!-~]+(?=[ \t]*$))+)/gm
 const TAG =
   /<\/?(?:html|head|body|div|span|p|br|hr|a|b|i|u|em|strong|font|img|table|tbody|t[dhr]|[ou]l|li|h\d|center|meta|bold|italic|underline|fixed|smaller|bigger|color|fontfamily|nofill|excerpt|flush\w+|x-\w+|o:p)(?:\s[^<>]{0,1000})?\/?>/gi
@@ -51,15 +53,15 @@ function withoutMarkup(text: string): string {
     .replace(/[\p{Cf}\p{Co}\ufffc\ufffd]|\u034f|\ufe0f/gu, '')
     .replace(/(?!\n)[\p{Cc}\p{Z}]/gu, ' ')
     .replace(/ {2,}/g, ' ')
-    .replace(/<!--[^]{0,5000}?-->|<param>[^<]*<\/param>/g, '')
-    .replace(TAG, '')
+    .replace(/<!--[^<>]*-->|<param>[^<]*<\/param>/g, '')
+    .replace(TAG, ' ')
     .replace(/\[(?:cid|image|inline image)\b[^\]]{0,300}\]/gi, '')
     .replace(/<[\w -]{1,80}\.(?:png|jpe?g|gif|pdf)>/gi, '')
     .replace(/[<[(](?:mailto|tel|cid):[^\s>\])]{1,300}[>\])]|\bmailto:/gi, '')
     .replace(/<\s?(?:https?:\/\/|www\.)[^<>]{1,4000}>/gi, `<${MARK}>`)
     .replace(WRAPPED_LINK, MARK)
     .replace(LINK, MARK)
-    .replace(/(?<=\S) ?[<[(] ?\ue000 ?[>\])]/g, '')
+    .replace(/(?<=[^\s:]) ?[<[(] ?\ue000 ?[>\])]/g, '')
     .replace(/[<[(] ?\ue000 ?[>\])]/g, MARK)
     .replace(/\ue000(?:\s*\ue000)+/g, 'some links')
     .replaceAll(MARK, 'a link')
@@ -98,6 +100,7 @@ function withoutSymbols(line: string): string {
     .replace(/(?<!\S)([<>]) ?(?=[$£€]?\d[\d.,]*(?![\w.]*[@>]))/g, (_, sign) =>
       sign === '<' ? 'under ' : 'over '
     )
+    .replace(/(?<=\d) ?~ ?(?=\d)/g, ' to ')
     .replace(/~(?=\d)/g, 'about ')
     .replace(/(?<!#)#(?=\d)/g, 'number ')
     .replace(/(?<=\S) ?(?:[|•·]|(?<!-)--(?!-)) ?(?=\S)/g, ', ')

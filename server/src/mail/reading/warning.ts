@@ -20,7 +20,7 @@ const list = new Intl.ListFormat('en-GB')
 
 // "We will never ask for your password" is the opposite of asking. It ends at the clause.
 const ADVICE =
-  /\b(?:never|(?<!\b(?:you|why) )(?:do not|don't|will not|won't))(?: ever)? (?:ask|share|give|tell|disclose|request)\b(?:(?!\bbut\b)[^.!?,;]){0,80}/gi
+  /\b(?:never|(?<!\b(?:you|why) )(?:do not|don't|will not|won't))(?: ever)? (?:ask|share|give|tell|disclose|request)\b(?:(?!\b(?:but|and|just|except)\b)[^.!?,;]){0,80}(?=[.!?]|$)/gi
 
 const GIFT_CARD =
   '(?:e-?)?gift[ -]?(?:cards?|vouchers?|certificates?)|(?:itunes|apple|google play|steam|amazon|ebay|prepaid|vanilla) (?:cards?|vouchers?)'
@@ -52,7 +52,7 @@ const ASKS: [what: string, signs: RegExp[]][] = [
     'a money transfer',
     [
       near(
-        "(?<!\\b(?:i|we)(?:'ll| will| can) )(?:send|wire|transfer|move|lend|loan|deposit|remit)|borrow",
+        "(?<!\\b(?:i|we)(?:'ll| will| can) )(?:send|wire|transfer|move|lend|loan|deposit|remit)|borrow|(?:i|we) (?:really |urgently )?need",
         MONEY
       ),
       near(
