@@ -24,8 +24,6 @@ export function createApp(services: Services): Express {
     helmet({
       // On a home network with no TLS, upgrading would break the acknowledge button.
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-      // The mail sign-in window must still know its opener when it comes back from the provider.
-      crossOriginOpenerPolicy: false,
     }),
     cors({ origin: config.webOrigins, maxAge: 7200 }),
     (_request, response, next) => {

@@ -18,6 +18,7 @@ export function connectDatabase(
     max: settings.poolSize,
     connectionTimeoutMillis: 10 * SECOND,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     // A host that vanishes mid-transaction would otherwise keep a client's row locked for hours.
     idle_in_transaction_session_timeout: 20 * SECOND,
   })

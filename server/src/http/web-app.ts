@@ -9,7 +9,11 @@ export function webAppRoutes(folder: string): Router {
   return Router()
     .use(
       contentSecurityPolicy({ useDefaults: false, directives: APP_POLICY }),
-      compression(),
+      // Model weights are large and barely shrink.
+      compression({
+        filter: (request, response) =>
+          !/\.(onnx|tflite)$/.test(request.path) && compression.filter(request, response),
+      }),
       express.static(root, {
         // Expo keeps an asset's source path, which can pass through a folder that starts with a dot.
         dotfiles: 'allow',
