@@ -41,7 +41,12 @@ export async function startDevServer({
   await once(listener, 'listening')
   const url = `http://${host ?? 'localhost'}:${(listener.address() as AddressInfo).port}`
 
-  const config = loadConfig({ ...env, ...STAND_IN_SETTINGS, PUBLIC_URL: env.PUBLIC_URL || url })
+  const config = loadConfig({
+    WEB_PUSH_PUBLIC_KEY,
+    ...env,
+    ...STAND_IN_SETTINGS,
+    PUBLIC_URL: env.PUBLIC_URL || url,
+  })
   const standIns = await createStandIns({ config, clock })
   const adapters: Adapters = {
     gateway: standIns.gateway.adapter,
@@ -72,6 +77,10 @@ export async function startDevServer({
     },
   }
 }
+
+// Lets a browser subscribe. Nobody has its private half: pushes go only to the desk.
+const WEB_PUSH_PUBLIC_KEY =
+  'BM9QyojPFxhediZvcN_fReseUkAyMAZ1t9NPNDtpFvxizf2e5CQArgDU0kslkGS0xfsQEd1b2xZ8eEdgvenjs9Y'
 
 const STAND_IN_SETTINGS = {
   SERVER_SECRET: 'for development only, and no secret at all',
