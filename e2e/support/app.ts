@@ -8,7 +8,7 @@ type Step = (app: App) => Promise<unknown>
 export class App {
   private speech: string[] = []
 
-  private constructor(
+  constructor(
     public page: Page,
     readonly backend: Backend
   ) {}

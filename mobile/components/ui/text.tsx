@@ -22,7 +22,11 @@ export function Text({
     <PlainText
       {...(level && !props.role && { role: 'heading', 'aria-level': level })}
       allowFontScaling={false}
-      style={[useTextStyle(variant), { color: useColors()[color], flexShrink: 1 }, style]}
+      style={[
+        useTextStyle(variant),
+        { color: useColors()[color], flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   )

@@ -12,7 +12,7 @@ import { readDetails } from './read-details'
 import { describeAppointment, describeReminders, describeStart } from './words'
 
 /** What is known so far of an appointment to add, or of the new time of the one `moving`. */
-export type Draft = SpokenWhen & { title?: string; moving?: Appointment }
+export type Draft = SpokenWhen & { title?: string; moving?: Appointment; repeats?: boolean }
 
 /** Asks for whatever is missing, reads the whole back, and saves it on a yes. */
 export async function book(care: Care, draft: Draft): Promise<Reply> {
@@ -39,11 +39,12 @@ export async function book(care: Care, draft: Draft): Promise<Reply> {
     ({ id }) => id !== appointment.id
   )
   const warning = clash ? `You already have ${clash.title} then. ` : ''
+  const once = draft.repeats ? "I can't repeat an appointment, so this is only the first. " : ''
   const readBack = moving
     ? `Move ${title} to ${describeStart(care, startAt).replace(/^on /, '')}`
     : describeAppointment(care, appointment)
   return askYesNo(
-    `${readBack}. ${warning}Shall I save that?`,
+    `${readBack}. ${warning}${once}Shall I save that?`,
     () => save(care, appointment, moving),
     () => ({ say: UNCHANGED }),
     (text) => {

@@ -13,10 +13,10 @@ import { describeAppointment } from './words'
 
 export const replyToAppointment: Handler<'appointment'> = async (
   care,
-  { action, title, when, from }
+  { action, title, when, from, repeats }
 ) => {
   const { zone } = care.region()
-  if (action === 'add') return book(care, { ...when, title })
+  if (action === 'add') return book(care, { ...when, title, repeats })
   if (action === 'day') return describeDay(care, when.date ?? toLocal(care.now(), zone).date)
   if (action === 'unclear')
     return {
