@@ -1,12 +1,12 @@
-import { eq, sql } from 'drizzle-orm'
+import { eq, inArray, sql } from 'drizzle-orm'
 import type { Queries } from './connection'
 import { alerts, type Alert } from './schema/alerts'
 
-export function listAlertsOf(db: Queries, incidentId: string): Promise<Alert[]> {
+export function listAlertsOf(db: Queries, ...incidentIds: string[]): Promise<Alert[]> {
   return db
     .select()
     .from(alerts)
-    .where(eq(alerts.incidentId, incidentId))
+    .where(inArray(alerts.incidentId, incidentIds))
     .orderBy(sql`rowid`)
 }
 

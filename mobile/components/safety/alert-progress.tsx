@@ -5,7 +5,6 @@ import { tones } from '@/components/ui/tones'
 import { PromptVoice } from '@/components/voice/prompt-voice'
 import { declareAllWell } from '@/lib/care/alerts/help'
 import type { Standing } from '@/lib/care/alerts/standing'
-import { useCoordinators } from '@/lib/hooks/use-coordinators'
 import { useNow } from '@/lib/hooks/use-now'
 import { useCare } from '@/lib/hooks/use-services'
 import { isAlarming } from '@/lib/rules/alerts/incident'
@@ -23,8 +22,7 @@ type AlertProgressProps = { standing: Standing; onClose(): unknown }
 export function AlertProgress({ standing, onClose }: AlertProgressProps): ReactNode {
   const care = useCare()
   const now = useNow()
-  const coordinators = useCoordinators().data ?? []
-  const { incident, progress, title, detail, alerts } = standing
+  const { incident, progress, title, detail, alerts, coordinators } = standing
   const tone = PROGRESS_TONES[progress]
   const { color, icon } = tones[tone]
   return (

@@ -1,11 +1,11 @@
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { PromptVoice } from '@/components/voice/prompt-voice'
-import type { Incident } from '@/db/schema/alerts'
-import { askForHelp, cancelAlert } from '@/lib/care/alerts/help'
-import { useCoordinators } from '@/lib/hooks/use-coordinators'
+import { askForHelp } from '@/lib/care/alerts/help'
+import type { Standing } from '@/lib/care/alerts/standing'
 import { useNow } from '@/lib/hooks/use-now'
-import { useCare } from '@/lib/hooks/use-services'
+import { useCare, useConversation } from '@/lib/hooks/use-services'
+import { replyToCancel } from '@/lib/replies/help/countdown'
 import { ARE_YOU_OK_MS, CANCEL_HELP_MS, isAskedFor } from '@/lib/rules/alerts/incident'
 import { describeCountdown } from '@/lib/rules/alerts/wording'
 import { formatCount } from '@/lib/rules/format'
@@ -14,10 +14,17 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { EmergencyCall } from './call-buttons'
 
-export function Countdown({ title, incident }: { title: string; incident: Incident }): ReactNode {
+export function Countdown({ title, standing }: { title: string; standing: Standing }): ReactNode {
   const care = useCare()
-  const coordinators = useCoordinators().data
+  const conversation = useConversation()
+  const { incident, coordinators } = standing
   const asked = isAskedFor(incident)
+
+  async function cancel(): Promise<void> {
+    const reply = await replyToCancel(care, incident.id)
+    conversation.announce({ ...reply, key: `cancel:${incident.id}`, rank: 'safety', route: 'help' })
+  }
+
   return (
     <>
       <View className="items-center gap-3">
@@ -25,15 +32,13 @@ export function Countdown({ title, incident }: { title: string; incident: Incide
           {title}
         </Text>
         <SecondsLeft until={incident.dueAt} longestMs={asked ? CANCEL_HELP_MS : ARE_YOU_OK_MS} />
-        <Text className="text-center">
-          {coordinators ? describeCountdown(incident, coordinators) : ' '}
-        </Text>
+        <Text className="text-center">{describeCountdown(incident, coordinators)}</Text>
       </View>
       <Button
         variant={asked ? 'outline' : 'success'}
         size="huge"
         label={asked ? 'Cancel' : "I'm OK"}
-        onPress={() => cancelAlert(care, incident.id)}
+        onPress={cancel}
       />
       <Button
         variant="destructive"

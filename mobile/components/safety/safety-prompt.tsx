@@ -14,7 +14,7 @@ export function SafetyPrompt(): ReactNode {
   const { alarm, power } = care.adapters
   const urgent = useStandings().filter(({ incident }) => isUrgent(incident.kind))
   const open = urgent.filter(({ incident }) => !incident.dismissed)
-  const counting = urgent.find(({ progress }) => progress === 'counting')?.incident
+  const counting = urgent.find(({ progress }) => progress === 'counting')
   const shown = urgent.find(({ incident }) => isAlarming(incident)) ?? open.at(0)
 
   // A sleeping phone stops retrying, and cannot say who is responding.
@@ -24,10 +24,10 @@ export function SafetyPrompt(): ReactNode {
   useEffect(() => void alarm.prepare(), [alarm])
 
   if (counting) {
-    const title = isAskedFor(counting) ? 'Getting help' : 'Are you OK?'
+    const title = isAskedFor(counting.incident) ? 'Getting help' : 'Are you OK?'
     return (
-      <Prompt key={counting.id} rank="safety" label={title}>
-        <Countdown title={title} incident={counting} />
+      <Prompt key={counting.incident.id} rank="safety" label={title}>
+        <Countdown title={title} standing={counting} />
       </Prompt>
     )
   }

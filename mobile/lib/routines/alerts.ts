@@ -6,7 +6,7 @@ import { sendQueued } from '@/lib/care/alerts/outbox'
 import { listStandings, listStuckHolds } from '@/lib/care/alerts/standing'
 import { followAlerts } from '@/lib/care/alerts/status'
 import type { Care } from '@/lib/care/context'
-import { askedInReply, countdownQuestion } from '@/lib/replies/help/countdown'
+import { announceCountdown } from '@/lib/replies/help/countdown'
 import { announceAlarm, announceProgress, inWords } from '@/lib/replies/help/progress'
 import type { Announcement } from '@/lib/replies/types'
 import { isAlarming, type Progress } from '@/lib/rules/alerts/incident'
@@ -45,10 +45,7 @@ async function keepClientTold(care: Care, now: Date): Promise<Due> {
 
   const prompts: Announcement[] = []
   if (alarming && !counting) prompts.push(announceAlarm(care, alarming))
-  if (counting && counting.dueAt > now && !askedInReply(care).has(counting.id)) {
-    const question = await countdownQuestion(care, counting)
-    prompts.push({ ...question, key: `countdown:${counting.id}`, rank: 'safety', route: 'help' })
-  }
+  if (counting && counting.dueAt > now) prompts.push(await announceCountdown(care, counting))
 
   const fresh = standings.filter(({ incident, progress }) => isNews(incident, progress)).reverse()
   for (const { incident, progress } of fresh)

@@ -58,6 +58,7 @@ export async function startPhone(coordinators: Partial<CoordinatorDetails>[] = [
 
   async function launch(prepare?: (care: Care) => Promise<void>) {
     phone.kill()
+    await disk.exec('ROLLBACK').catch(() => 'it was not killed in a transaction')
     const run: typeof running = (running = {})
     // A killed app stops wherever it is, and never writes again.
     const driver: SqlDriver = {

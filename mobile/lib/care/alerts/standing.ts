@@ -2,7 +2,7 @@ import { readAlertState } from '@/db/alert-state'
 import { listAlertsOf } from '@/db/alerts'
 import { listCoordinators } from '@/db/coordinators'
 import { listIncidents } from '@/db/incidents'
-import type { Alert, Incident } from '@/db/schema/alerts'
+import type { Alert, Coordinator, Incident } from '@/db/schema/alerts'
 import { isDelivered, progressOf, recipientsOf, type Progress } from '@/lib/rules/alerts/incident'
 import { emergencyNumber } from '@/lib/rules/alerts/phone-number'
 import { describeProgress, describeStuckHold, type Wording } from '@/lib/rules/alerts/wording'
@@ -13,38 +13,38 @@ import type { Care } from '../context'
 import { comingAlerts, isPutOff } from './outlook'
 
 /** Where one incident stands, for the screen and for speech. */
-export type Standing = Wording & { incident: Incident; progress: Progress; alerts: Alert[] }
+export type Standing = Wording & {
+  incident: Incident
+  progress: Progress
+  alerts: Alert[]
+  coordinators: Coordinator[]
+}
 
 export type StuckHold = Wording & { id: string; dueAt: Date }
 
 /** Newest first. */
-export function listStandings(
-  care: Care,
+export async function listStandings(
+  { db, now, region }: Care,
   wanted: (incident: Incident, progress: Progress) => boolean
 ): Promise<Standing[]> {
-  const number = emergencyNumber(care.region().country)
-  return care.db.atomically(async (tx) => {
-    const { behind } = await readAlertState(tx, care.now())
-    const standings: Standing[] = []
-    for (const incident of await listIncidents(tx)) {
-      const progress = progressOf(incident, behind)
-      if (!wanted(incident, progress)) continue
-      const coordinators = await listCoordinators(tx)
-      const alerts = await listAlertsOf(tx, incident.id)
-      const reached = coordinators.filter(({ id }) =>
-        alerts.some((alert) => alert.coordinatorId === id && isDelivered(alert))
-      )
-      const names = (
-        isDelivered(incident) ? reached : recipientsOf(incident.details, coordinators)
-      ).map(({ name }) => name)
-      standings.push({
-        incident,
-        progress,
-        alerts,
-        ...describeProgress(incident, progress, names, number),
-      })
-    }
-    return standings
+  const [all, { behind }] = await Promise.all([listIncidents(db), readAlertState(db, now())])
+  const incidents = all.filter((incident) => wanted(incident, progressOf(incident, behind)))
+  if (incidents.length === 0) return []
+  const [coordinators, allAlerts] = await Promise.all([
+    listCoordinators(db),
+    listAlertsOf(db, ...incidents.map(({ id }) => id)),
+  ])
+
+  return incidents.map((incident) => {
+    const progress = progressOf(incident, behind)
+    const alerts = allAlerts.filter(({ incidentId }) => incidentId === incident.id)
+    const reached = coordinators.filter(({ id }) =>
+      alerts.some((alert) => alert.coordinatorId === id && isDelivered(alert))
+    )
+    const named = isDelivered(incident) ? reached : recipientsOf(incident.details, coordinators)
+    const names = named.map(({ name }) => name)
+    const wording = describeProgress(incident, progress, names, emergencyNumber(region().country))
+    return { incident, progress, alerts, coordinators, ...wording }
   })
 }
 

@@ -6,10 +6,7 @@ import { perCare, type Care } from '@/lib/care/context'
 import { readAnswer } from '@/lib/intents/answers'
 import { ARE_YOU_OK_MS, isAskedFor } from '@/lib/rules/alerts/incident'
 import { describeCountdown } from '@/lib/rules/alerts/wording'
-import type { Expectation, Reply } from '../types'
-
-/** Countdowns whose question was the reply to the client's own words, and needs no announcing. */
-export const askedInReply: (care: Care) => Set<string> = perCare(() => new Set())
+import type { Announcement, Expectation, Reply } from '../types'
 
 /** Asks the question if `start` began a countdown. Anything else is announced as it develops. */
 export async function replyByStarting(
@@ -22,7 +19,23 @@ export async function replyByStarting(
   return incident.stage === 'countdown' ? countdownQuestion(care, incident) : { say: '' }
 }
 
-export async function countdownQuestion(care: Care, incident: Incident): Promise<Reply> {
+/** Keeps the question open whatever else is said, silently if a reply has already asked it. */
+export async function announceCountdown(care: Care, incident: Incident): Promise<Announcement> {
+  const question = askedInReply(care).has(incident.id)
+    ? { say: '', expect: expectAnswer(care, incident) }
+    : await countdownQuestion(care, incident)
+  return { ...question, key: `countdown:${incident.id}`, rank: 'safety', route: 'help' }
+}
+
+export async function replyToCancel(care: Care, id: string): Promise<Reply> {
+  await cancelAlert(care, id)
+  // Whether it was stopped in time is only known once the server has answered.
+  return { say: 'All right.' }
+}
+
+const askedInReply = perCare(() => new Set<string>())
+
+async function countdownQuestion(care: Care, incident: Incident): Promise<Reply> {
   const plan = describeCountdown(incident, await listCoordinators(care.db))
   const expect = expectAnswer(care, incident)
   if (!isAskedFor(incident)) return { say: `Are you OK? ${plan}`, expect }
@@ -39,9 +52,9 @@ function expectAnswer(care: Care, incident: Incident): Expectation {
     async answer({ text }) {
       const answer = readAnswer(text, kind)
       if (answer === null) return null
-      if (answer === 'help') return replyByStarting(care, askForHelp)
-      await cancelAlert(care, incident.id)
-      return { say: 'All right.' }
+      return answer === 'help'
+        ? replyByStarting(care, askForHelp)
+        : replyToCancel(care, incident.id)
     },
     async onSilence() {
       const counting = (await findIncident(care.db, incident.id))?.stage === 'countdown'

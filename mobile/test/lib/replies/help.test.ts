@@ -4,7 +4,7 @@ import { saveCoordinator } from '@/lib/care/alerts/coordinators'
 import { endCountdowns } from '@/lib/care/alerts/deadlines'
 import { reportFall } from '@/lib/care/alerts/falls'
 import { listStandings } from '@/lib/care/alerts/standing'
-import { countdownQuestion } from '@/lib/replies/help/countdown'
+import { announceCountdown } from '@/lib/replies/help/countdown'
 import { announceAlarm } from '@/lib/replies/help/progress'
 import { isAlarming } from '@/lib/rules/alerts/incident'
 import { ANA } from '@/test/helpers/alert-phone'
@@ -16,14 +16,19 @@ async function start(coordinators = [ANA]) {
   const { care, world } = await createTestCare()
   for (const details of coordinators) await saveCoordinator(care, details)
   const latest = async () => (await listIncidents(care.db))[0]
-  return { care, world, latest, talk: await startTalk(care) }
+  const talk = await startTalk(care)
+  const prompt = async () =>
+    talk.announce(await announceCountdown(care, await latest()), { standing: true })
+  return { care, world, latest, talk, prompt }
 }
 
 test('help waits five seconds from the end of its prompt, and "cancel" stops it', async () => {
-  const { care, talk, latest } = await start()
+  const { care, talk, latest, prompt } = await start()
   expect(await talk.say("I've fallen")).toBe("I'm going to tell Ana. Say cancel to stop me.")
   expect(+(await latest()).dueAt - +care.now()).toBe(5000)
-  await talk.say("don't cancel")
+  expect(await prompt()).toBe('')
+  await talk.say('maybe cancel it later')
+  await talk.say('What time is it?')
   expect(await latest()).toMatchObject({ stage: 'countdown' })
   await talk.say('Cancel.')
   expect(await latest()).toMatchObject({ stage: 'dropped', allClear: 'owed' })
@@ -44,13 +49,9 @@ test.each([
   ['what was that', 'countdown'],
   ['stop', 'countdown'],
 ])('%j to "Are you OK?" leaves the alert %s', async (answer, stage) => {
-  const { care, talk, latest } = await start()
+  const { care, talk, prompt } = await start()
   await reportFall(care, 0.9)
-  const question = await countdownQuestion(care, await latest())
-  await talk.announce(
-    { ...question, key: 'fall', rank: 'safety', route: 'help' },
-    { standing: true }
-  )
+  await prompt()
   await talk.say(answer)
   expect(await listIncidents(care.db)).toMatchObject([{ stage }])
 })

@@ -82,7 +82,7 @@ test('whatever befalls the phone, each alert goes once or is taken back, and is 
       expect(phone.server.device().held.size).toBe(0)
       expect(await phone.isAlarming()).toBe(false)
     }),
-    { seed: 4, numRuns: Number(process.env.RUNS ?? 30) }
+    { seed: 4, numRuns: 30 }
   )
 })
 
@@ -98,6 +98,6 @@ test('whatever befalls the phone, three missed doses give exactly one alert that
       await recover(phone)
       expect(phone.server.texts()).toMatchObject([{ kind: 'missed_doses', cleared: false }])
     }),
-    { seed: 4, numRuns: Number(process.env.RUNS ?? 20) }
+    { seed: 4, numRuns: 20 }
   )
 })
