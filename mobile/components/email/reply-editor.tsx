@@ -5,7 +5,13 @@ import { attempt } from '@/components/ui/failure'
 import { goBack, Screen } from '@/components/ui/screen'
 import { TextField } from '@/components/ui/text-field'
 import type { MailDraft } from '@/db/schema/mail'
-import { discardDraft, renewDraft, typeIntoDraft, wasHeard } from '@/lib/care/mail/drafts'
+import {
+  discardDraft,
+  endDictation,
+  renewDraft,
+  typeIntoDraft,
+  wasHeard,
+} from '@/lib/care/mail/drafts'
 import { MAY_HAVE_GONE } from '@/lib/care/mail/send'
 import { useMailState, useMailVoice } from '@/lib/hooks/use-mail'
 import { useCare } from '@/lib/hooks/use-services'
@@ -15,7 +21,7 @@ import { REPLY_LIMIT } from '@clementine/contract/mail'
 import Mic from 'lucide-react-native/icons/mic'
 import Send from 'lucide-react-native/icons/send'
 import Volume2 from 'lucide-react-native/icons/volume-2'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { ReconnectNotice } from './connect-email'
 
 /** Every keystroke is saved, so leaving loses nothing. */
@@ -29,6 +35,8 @@ export function ReplyEditor({ draft }: { draft: MailDraft }): ReactNode {
   const text = typed?.revision === revision ? typed.text : draft.text
   const isSending = sending === messageId
   const isLocked = unconfirmed || isSending
+  // Once this screen is left, "I took my pills" is a request again.
+  useEffect(() => () => endDictation(care, messageId), [care, messageId])
 
   function type(words: string): void {
     setTyped({ text: words, revision })

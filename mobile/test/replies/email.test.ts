@@ -1,28 +1,29 @@
 import { findEmailAccount } from '@/db/email-accounts'
 import { listMailDrafts } from '@/db/mail-drafts'
-import { messages } from '@/db/schema/memory'
 import { connectMail, disconnectMail, finishConnecting } from '@/lib/care/mail/account'
-import { typeIntoDraft } from '@/lib/care/mail/drafts'
+import { endDictation, typeIntoDraft } from '@/lib/care/mail/drafts'
 import { listUnread } from '@/lib/care/mail/inbox'
 import { holdDraft, sendDraft } from '@/lib/care/mail/send'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
+import { fakeAssistant } from '../helpers/assistant'
 import { createTestCare } from '../helpers/care'
 import { fakeMail } from '../helpers/mail'
 import { startTalk } from '../helpers/talk'
 
 async function connected(...said: string[]) {
   const { mail, gateway, signInBrowser } = fakeMail()
+  const assistant = fakeAssistant()
   const { care, driver } = await createTestCare({
     adapters: { signInBrowser },
-    api: { mail: gateway },
+    api: { mail: gateway, assistant },
   })
   await connectMail(care, 'test')
   const talk = await startTalk(care)
   for (const words of said) await talk.say(words)
   const restart = async () =>
     (await createTestCare({ driver, adapters: care.adapters, api: care.api })).care
-  return { care, mail, talk, restart }
+  return { care, mail, assistant, talk, restart }
 }
 
 const drafted = () => connected('read the one from Ana', 'reply', 'noon is lovely')
@@ -53,15 +54,14 @@ describe('reading', () => {
     expect(mail.unread).toHaveLength(3)
   })
 
-  test('mail and dictation are kept under a route that no model sees', async () => {
-    const { care } = await connected(
-      'read the second one',
-      'again',
-      'reply',
-      'my daughter is called Ana'
-    )
-    expect(new Set((await care.db.select().from(messages)).map(({ route }) => route))).toEqual(
-      new Set(['email'])
+  test('mail and dictation never reach a model', async () => {
+    const { talk, assistant } = await connected('read the second one', 'again', 'reply')
+    expect(await talk.say('my daughter is called Ana')).toContain('Your reply to Montana Bank')
+    await talk.say('cancel')
+    await talk.say('tell me a story about the sea')
+    expect(assistant.chats).toHaveLength(1)
+    expect(JSON.stringify([assistant.chats, assistant.factRequests])).not.toMatch(
+      /Montana|Taken|daughter/
     )
   })
 
@@ -92,6 +92,7 @@ describe('replying', () => {
       await talk.say(words)
     expect(mail.sent).toEqual([])
     expect(await talk.say('send')).toBe('Your reply to Ana Ruiz has been sent.')
+    expect(await talk.say('send')).toBe('No reply is waiting to be sent.')
     expect(mail.sent).toMatchObject([
       { text: 'Dear Ana, yes. Send my love.', to: { inReplyTo: '<1-3@a>' } },
     ])
@@ -126,6 +127,13 @@ describe('replying', () => {
     expect(mail.sent).toEqual([])
     await talk.say('send')
     expect(mail.sent).toMatchObject([{ text: 'Make it one.' }])
+  })
+
+  test('leaving the reply ends its dictation', async () => {
+    const { talk, care } = await connected('read the one from Ana', 'reply')
+    endDictation(care, '1-3')
+    expect(await talk.say('any new email?')).toContain('2 unread emails')
+    expect(await listMailDrafts(care.db)).toEqual([])
   })
 
   test('a double tap sends once, and a quick "cancel" not at all', async () => {

@@ -40,6 +40,11 @@ export async function reviseDraft(care: Care, draft: MailDraft, text: string): P
   return { ...draft, text }
 }
 
+export function endDictation(care: Care, messageId: string): void {
+  if (mailState(care).getState().dictating === messageId)
+    mailState(care).setState({ dictating: null })
+}
+
 /** Returns what to call when the read-back has ended, with whether it reached its end. */
 export function beginReadBack(
   care: Care,

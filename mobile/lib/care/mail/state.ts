@@ -10,6 +10,8 @@ export type MailState = {
   read: string[]
   needsReconnect: boolean
   signInProblem: string | null
+  /** The message whose reply takes whatever is said next. */
+  dictating: string | null
   /** The words last read back. Only these may be sent, and only once they were heard out. */
   readBack: { messageId: string; text: string; heard: boolean } | null
   /** Counts the changes to a draft that were not typed into it. */
@@ -28,6 +30,7 @@ export const mailState: (care: Care) => StoreApi<MailState> = perCare(() =>
     read: [],
     needsReconnect: false,
     signInProblem: null,
+    dictating: null,
     readBack: null,
     revision: 0,
     sending: null,

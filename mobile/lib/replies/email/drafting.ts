@@ -67,15 +67,20 @@ async function withDraft<R extends Reply | null>(
 }
 
 function dictate(care: Care, { messageId }: MailDraft, say: string): Reply {
+  mailState(care).setState({ dictating: messageId })
+  const isOpen = (): boolean => mailState(care).getState().dictating === messageId
   return {
     say,
     expect: {
       kind: 'dictation',
       waitMs: DICTATION_WAIT_MS,
       again: "I didn't catch that. What would you like to say?",
-      answer: ({ text }) =>
-        withDraft(care, messageId, (draft) => obey(care, draft, whileDictating(text))),
-      onSilence: async () => ({ say: 'Take your time. Say "reply" when you want to go on.' }),
+      answer: async ({ text }) =>
+        isOpen()
+          ? withDraft(care, messageId, (draft) => obey(care, draft, whileDictating(text)))
+          : null,
+      onSilence: async () =>
+        isOpen() ? { say: 'Take your time. Ask me to reply when you want to go on.' } : null,
     },
   }
 }

@@ -21,9 +21,9 @@ async function route(
 ): Promise<Reply> {
   const { open } = mailState(care).getState()
   // "Send it" with no question open is not yet a confirmation.
-  if (readAnswer(text, 'send') === 'send') {
+  if (action !== 'compose' && readAnswer(text, 'send') === 'send') {
     const [draft] = await listMailDrafts(care.db)
-    if (draft) return readBackDraft(care, draft.messageId)
+    return draft ? readBackDraft(care, draft.messageId) : { say: 'No reply is waiting to be sent.' }
   }
   if (/\b(?:delete|forward|archive)\b/i.test(text) && !sender)
     return { say: "I can read and answer your email, but I can't delete or forward it." }
