@@ -24,7 +24,8 @@ export function MomentField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         className={boxClass(error)}
-        style={{ fontFamily, fontSize }}
+        // The browser's control cannot wrap, so it grows only as far as the window allows.
+        style={{ fontFamily, fontSize: `min(${fontSize}px, 9vw)` }}
         value={value}
         onChange={({ target }) => void attempt(() => onChange(target.value))}
       />
