@@ -24,9 +24,8 @@ export function Preview({ watch }: { watch: FallWatch }): ReactNode {
 
 const TALLEST = 480
 const LEAST_VISIBILITY = 0.5
-// Ear to ear, both arms, and each side from shoulder to ankle, joined at the hips.
+// Both arms, and each side from shoulder to ankle, joined at the hips.
 const LIMBS = [
-  [3, 0, 4],
   [9, 7, 5, 6, 8, 10],
   [5, 11, 13, 15],
   [6, 12, 14, 16],

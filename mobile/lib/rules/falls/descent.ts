@@ -1,5 +1,6 @@
 import { centreOf, median, quantile, type Body } from './body'
 import type { Limits } from './limits'
+import { latest } from './trail'
 
 export const FALL_CONFIDENCE = 0.8
 
@@ -18,25 +19,24 @@ export type Descent = {
 /** How much the end of `history` looks like a fall. `vanished`: the body was not seen again. */
 export function judgeDescent(history: Body[], vanished: boolean, limits: Limits): Descent {
   const now = history[history.length - 1]
-  const last = (ms: number): Body[] => history.filter(({ t }) => now.t - t <= ms)
-  const [fall, landing] = [last(FALL_MS), last(LANDING_MS)]
+  const [fall, landing] = [latest(history, FALL_MS), latest(history, LANDING_MS)]
   const from = highest(fall)
   const sizes = fall.map(({ size }) => size)
   const torso = quantile(sizes, 0.75)
-  const isLow = (body: Body): boolean => (body.shoulders - body.base) / torso < limits.clearance
+  const lies = (body: Body): boolean => isLying(body, { from, torso }, limits)
   const fast = (bodies: Body[], parts: Part[], limit: number): number =>
     grade(fastestDrop(bodies, parts) / torso, limit)
 
   const drop = (from.shoulders - now.shoulders) / torso
   const hipDrop = (from.hips - now.hips) / torso
   const far = grade(drop, limits.floorDrop)
-  const offBed = isLow(from) ? grade(Math.min(drop, hipDrop), limits.collapseDrop) : 0
-  const lying = isLying(now, { from, torso }, limits)
+  const offBed = lies(from) ? grade(Math.min(drop, hipDrop), limits.collapseDrop) : 0
+  const lying = lies(now)
   const onFloor = (centreOf(now) - (floorLevel(history) ?? from.base)) / torso < limits.floorHeight
   // As in sit-ups and push-ups, or after sitting up in bed.
   const layHereBefore = history.some(
     (body) =>
-      body.t < from.t && isLow(body) && Math.abs(centreOf(body) - centreOf(now)) < SAME_LEVEL * torso
+      body.t < from.t && lies(body) && Math.abs(centreOf(body) - centreOf(now)) < SAME_LEVEL * torso
   )
 
   const sank = Math.min(Math.max(far, offBed), fast(fall, ['shoulders'], limits.floorSpeed))
@@ -55,7 +55,9 @@ export function judgeDescent(history: Body[], vanished: boolean, limits: Limits)
     ),
     from,
     torso,
-    hard: (highest(last(HARD_FALL_MS)).shoulders - now.shoulders) / torso >= limits.floorDrop,
+    hard:
+      (highest(latest(history, HARD_FALL_MS)).shoulders - now.shoulders) / torso >=
+      limits.floorDrop,
     crash: onFloor && !lying && crashed >= FALL_CONFIDENCE,
   }
 }
@@ -115,6 +117,5 @@ function fastestDrop(bodies: Body[], parts: Part[]): number {
 function floorLevel(history: Body[]): number | null {
   const standing = history.filter(({ hips, base, size }) => (hips - base) / size > LEGS_UP)
   if (standing.length === 0) return null
-  const last = standing[standing.length - 1]
-  return median(standing.filter(({ t }) => last.t - t <= LAST_STEPS_MS).map(({ base }) => base))
+  return median(latest(standing, LAST_STEPS_MS).map(({ base }) => base))
 }

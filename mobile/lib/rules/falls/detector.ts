@@ -1,8 +1,8 @@
 import type { PoseFrame } from '../pose/types'
-import { centreOf, measureBody, type Body } from './body'
+import { measureBody, median, type Body } from './body'
 import { FALL_CONFIDENCE, isLying, judgeDescent, type Descent } from './descent'
 import { LIMITS, type Limits } from './limits'
-import { extendTrail, NO_TRAIL, type Trail } from './trail'
+import { extendTrail, latest, NO_TRAIL, type Trail } from './trail'
 
 export type Detector = {
   /** From 0 to 1. It holds at 0.8 or more for as long as a fall is suspected. */
@@ -32,18 +32,19 @@ export function detect(before: Detector, frame: PoseFrame, limits: Limits = LIMI
   const trail = measured ? extendTrail(before.trail, measured) : before.trail
   const { history } = trail
   const descent = history.length > 0 ? judgeDescent(history, !measured, limits) : null
-  const body = history[history.length - 1]
 
   let { suspicion } = before
   if (suspicion && descent && measured) {
-    suspicion = follow(strongest(suspicion, descent), { ...body, t }, t - before.t, limits)
+    suspicion = follow(strongest(suspicion, descent), history, t, t - before.t, limits)
   } else if (!suspicion && descent && descent.confidence >= FALL_CONFIDENCE) {
-    const restLevel = descent.crash ? body.shoulders : null
-    suspicion = { ...descent, place: { ...body, t }, restLevel, downMs: 0, raisedMs: 0, upMs: 0 }
+    const place = { ...history[history.length - 1], t }
+    const restLevel = descent.crash ? place.shoulders : null
+    suspicion = { ...descent, place, restLevel, downMs: 0, raisedMs: 0, upMs: 0 }
   }
 
   const confidence = (suspicion ?? descent)?.confidence ?? 0
-  if (suspicion && t - suspicion.place.t >= STILL_MS)
+  // Writhing, or a pose that flickers, must not put the question off for ever.
+  if (suspicion && (t - suspicion.place.t >= STILL_MS || suspicion.downMs >= RESTLESS_MS))
     return { ...NEW_DETECTOR, t, confidence, fell: true }
   return { t, confidence, fell: false, trail, suspicion }
 }
@@ -72,8 +73,10 @@ const RAISED_TORSOS = 0.45
 const NEARLY_UP_TORSOS = 0.9
 const SETTLE_MS = 1000
 const UP_MS = 1000
-const EXERCISE_MS = 2000
+const STUMBLE_MS = 2000
+const EXERCISE_MS = 1000
 const STRUGGLE_MS = 30_000
+const RESTLESS_MS = 30_000
 const LONGEST_FRAME_MS = 250
 
 function strongest(was: Suspicion, { confidence, hard }: Descent): Suspicion {
@@ -82,7 +85,14 @@ function strongest(was: Suspicion, { confidence, hard }: Descent): Suspicion {
 }
 
 /** Moving only restarts the 5 seconds. It takes getting up to end the suspicion. */
-function follow(was: Suspicion, body: Body, elapsed: number, limits: Limits): Suspicion | null {
+function follow(
+  was: Suspicion,
+  history: Body[],
+  t: number,
+  elapsed: number,
+  limits: Limits
+): Suspicion | null {
+  const body = history[history.length - 1]
   const { torso, place } = was
   const ms = Math.min(elapsed, LONGEST_FRAME_MS)
   // The model often misreads someone on the floor, so once at rest the shoulders must rise too.
@@ -90,13 +100,17 @@ function follow(was: Suspicion, body: Body, elapsed: number, limits: Limits): Su
   const raised = rose && !isLying(body, was, limits)
   const up = raised && (was.from.shoulders - body.shoulders) / torso < NEARLY_UP_TORSOS
   const downMs = was.downMs + (raised ? 0 : ms)
-  const restLevel = was.restLevel ?? (downMs >= SETTLE_MS ? body.shoulders : null)
-  const raisedMs = was.raisedMs + (raised ? ms : 0)
+  const restLevel = was.restLevel ?? (downMs >= SETTLE_MS ? settledLevel(history) : null)
+  const raisedMs = restLevel === was.restLevel ? was.raisedMs + (raised ? ms : 0) : 0
   const upMs = up ? was.upMs + ms : 0
   // After a hard fall, pushing up and sinking back is a struggle. After a soft one it is exercise.
-  const patience = restLevel !== null && was.hard ? STRUGGLE_MS : EXERCISE_MS
-  if (upMs >= UP_MS || raisedMs >= patience) return null
-  const shift = Math.hypot(body.x - place.x, centreOf(body) - centreOf(place)) / torso
+  const patience = was.hard ? STRUGGLE_MS : EXERCISE_MS
+  if (upMs >= UP_MS || raisedMs >= (restLevel === null ? STUMBLE_MS : patience)) return null
+  const shift = Math.hypot(body.x - place.x, body.shoulders - place.shoulders) / torso
   const moved = raised || shift > limits.stillness
-  return { ...was, restLevel, downMs, raisedMs, upMs, place: moved ? body : place }
+  return { ...was, restLevel, downMs, raisedMs, upMs, place: moved ? { ...body, t } : place }
+}
+
+function settledLevel(history: Body[]): number {
+  return median(latest(history, SETTLE_MS).map(({ shoulders }) => shoulders))
 }

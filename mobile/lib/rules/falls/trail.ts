@@ -13,12 +13,15 @@ export const NO_TRAIL: Trail = { raw: [], history: [] }
 export function extendTrail({ raw, history }: Trail, body: Body): Trail {
   const last = raw[raw.length - 1]
   if (!last || !canFollow(last, body)) return { raw: [body], history: [] }
-  const latest = [...raw, body].filter(
+  const frames = [...raw, body].filter(
     ({ t }, at) => body.t - t <= (at >= raw.length - 2 ? THREE_SLOW_FRAMES_MS : STEADY_MS)
   )
   const clock = (history[history.length - 1]?.t ?? 0) + Math.min(body.t - last.t, LONGEST_GAP_MS)
-  const kept = history.filter(({ t }) => clock - t <= HISTORY_MS)
-  return { raw: latest, history: [...kept, steadyBody(latest, clock)] }
+  return { raw: frames, history: latest([...history, steadyBody(frames, clock)], HISTORY_MS) }
+}
+
+export function latest(bodies: Body[], ms: number): Body[] {
+  return bodies.filter(({ t }) => bodies[bodies.length - 1].t - t <= ms)
 }
 
 const STEADY_MS = 250
