@@ -22,7 +22,12 @@ test('"I\'m OK" cancels a fall, and no text is sent @check-6', async ({ app, pag
   expect(backend.gateway.texts('fall')).toEqual([])
 })
 
-test('offline, an alert is queued, fails after 10 minutes and sounds the alarm @check-7', async ({ app, page, context, backend }) => {
+test('offline, an alert is queued, fails after 10 minutes and sounds the alarm @check-7', async ({
+  app,
+  page,
+  context,
+  backend,
+}) => {
   await page.addInitScript(`{
     const play = HTMLAudioElement.prototype.play
     HTMLAudioElement.prototype.play = function () {
@@ -51,14 +56,21 @@ test('offline, an alert is queued, fails after 10 minutes and sounds the alarm @
   await expect.poll(alarmIsPlaying).toBe(false)
 })
 
-test('the real models see a person, and a blind camera is never "Watching"', async ({ app, context, backend }) => {
+test('the real models see a person, and a blind camera is never "Watching"', async ({
+  app,
+  context,
+  backend,
+}) => {
   const addresses: string[] = []
   context.on('request', (request) => addresses.push(request.url()))
   const camera = await startWatching(app)
   await camera.show('person')
   await expect(status(app)).toContainText('I can see you.')
 
-  for (const [scene, advice] of [['covered', 'face it into the room'], ['dark', 'turn a light on']] as const) {
+  for (const [scene, advice] of [
+    ['covered', 'face it into the room'],
+    ['dark', 'turn a light on'],
+  ] as const) {
     await camera.show(scene)
     await expect(status(app)).toHaveText(new RegExp(`^Can't see.*${advice}`))
   }
@@ -98,7 +110,11 @@ test('pausing, hiding the app and leaving each turn the camera off', async ({ ap
   await expect.poll(camera.isOn).toBe(false)
 })
 
-test('it asks for a coordinator first, and explains a camera that is off', async ({ app, page, context }) => {
+test('it asks for a coordinator first, and explains a camera that is off', async ({
+  app,
+  page,
+  context,
+}) => {
   const camera = await installCamera(page)
   await app.setUp()
   await app.tap('Fall watch')

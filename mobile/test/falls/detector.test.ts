@@ -2,7 +2,22 @@ import { conclude, detect, NEW_DETECTOR } from '@/lib/rules/falls/detector'
 import type { Keypoint, PoseFrame } from '@/lib/rules/pose/types'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { act, BENT, FALLEN, ON_BACK, ON_FLOOR, PLANK, SEATED, shifted, SQUATTING, STANDING, TYING_SHOES, type Move, type Posture, type Shot } from '../helpers/figure'
+import {
+  act,
+  BENT,
+  FALLEN,
+  ON_BACK,
+  ON_FLOOR,
+  PLANK,
+  SEATED,
+  shifted,
+  SQUATTING,
+  STANDING,
+  TYING_SHOES,
+  type Move,
+  type Posture,
+  type Shot,
+} from '../helpers/figure'
 
 const IN_BED = shifted(ON_BACK, 0.08, 0.45)
 
@@ -14,7 +29,14 @@ const FALLS: Record<string, [Posture, ...Move[]]> = {
   'from a chair': [SEATED, [1.1, shifted(FALLEN, -0.3)]],
   'out of bed': [IN_BED, [10, IN_BED], [0.6, ON_BACK]],
   'onto a bed': [STANDING, [0.8, IN_BED]],
-  'with a failed try to get up': [STANDING, [0.9, FALLEN], [2, FALLEN], [1, PLANK], [6, PLANK], [2, FALLEN]],
+  'with a failed try to get up': [
+    STANDING,
+    [0.9, FALLEN],
+    [2, FALLEN],
+    [1, PLANK],
+    [6, PLANK],
+    [2, FALLEN],
+  ],
 }
 
 const EVERYDAY: Record<string, [Posture, ...Move[]]> = {
@@ -30,7 +52,13 @@ const EVERYDAY: Record<string, [Posture, ...Move[]]> = {
 // Lying down towards the camera looks like a longer, faster drop than it is.
 const EVERYDAY_FROM_THE_SIDE: Record<string, [Posture, ...Move[]]> = {
   'going to bed': [STANDING, [1.1, SEATED], [1.5, IN_BED]],
-  'lying down on the floor': [STANDING, [1.2, SQUATTING], [1, ON_FLOOR], [1.5, ON_FLOOR], [1.8, ON_BACK]],
+  'lying down on the floor': [
+    STANDING,
+    [1.2, SQUATTING],
+    [1, ON_FLOOR],
+    [1.5, ON_FLOOR],
+    [1.8, ON_BACK],
+  ],
   'push-ups': [STANDING, [1.3, SQUATTING], [0.8, PLANK], ...repeat(FALLEN, PLANK), [1, FALLEN]],
   'sit-ups': [ON_BACK, ...repeat(ON_FLOOR, ON_BACK)],
 }
@@ -94,7 +122,11 @@ test('leaving the room is not a fall', () => {
 })
 
 test('a stray frame before the pose is lost is not a fall', () => {
-  const frames = act(STANDING, [[2, STANDING], [0.001, FALLEN], [9, FALLEN]])
+  const frames = act(STANDING, [
+    [2, STANDING],
+    [0.001, FALLEN],
+    [9, FALLEN],
+  ])
   expect(falls(hide(frames, 2100, Infinity))).toEqual([])
 })
 
@@ -110,8 +142,13 @@ test('when the frames end, a suspected fall stands and nothing else becomes one'
 })
 
 test('nonsense keeps confidence between 0 and 1, and a later fall is still caught', () => {
-  const value = fc.oneof({ weight: 200, arbitrary: fc.integer({ min: -50, max: 150 }).map((n) => n / 100) }, fc.double())
-  const pose = fc.option(fc.array<Keypoint>(fc.tuple(value, value, value), { minLength: 17, maxLength: 17 }))
+  const value = fc.oneof(
+    { weight: 200, arbitrary: fc.integer({ min: -50, max: 150 }).map((n) => n / 100) },
+    fc.double()
+  )
+  const pose = fc.option(
+    fc.array<Keypoint>(fc.tuple(value, value, value), { minLength: 17, maxLength: 17 })
+  )
   const fall = perform([STANDING, [9, STANDING], [0.9, FALLEN]], { fps: 5 })
   const property = fc.property(fc.array(pose, { minLength: 10, maxLength: 30 }), (poses) => {
     const noise = poses.map((pose, at) => ({ t: (at - 30) * 100, aspect: 1, pose }))
@@ -135,7 +172,10 @@ function forAnyShot(heading: fc.Arbitrary<number>, check: (shot: Shot) => unknow
     distance: fc.constantFrom(2.5, 3, 4, 6),
     height: fc.constantFrom(0.6, 0.75, 0.9),
   })
-  fc.assert(fc.property(shot, (each) => void check(each)), { seed: 7, numRuns: 20 })
+  fc.assert(
+    fc.property(shot, (each) => void check(each)),
+    { seed: 7, numRuns: 20 }
+  )
 }
 
 function perform([start, ...moves]: [Posture, ...Move[]], shot?: Shot) {
@@ -156,5 +196,7 @@ function read(frames: PoseFrame[]) {
 }
 
 function falls(frames: PoseFrame[]) {
-  return read(frames).filter(({ fell }) => fell).map(({ t }) => ({ t }))
+  return read(frames)
+    .filter(({ fell }) => fell)
+    .map(({ t }) => ({ t }))
 }

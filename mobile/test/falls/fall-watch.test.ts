@@ -16,13 +16,16 @@ test('a fall is recorded once, with its confidence', async () => {
   expect(sight()).toBe('person')
 })
 
-test.each(['dark', 'covered', 'frozen'] as const)('a camera that goes %s after a fall says so, and the fall stands', async (view) => {
-  const { fall, show, events, sight } = await startWatching()
-  await fall(1)
-  await show(view, 6)
-  expect(sight()).toBe(view)
-  expect(await events()).toHaveLength(1)
-})
+test.each(['dark', 'covered', 'frozen'] as const)(
+  'a camera that goes %s after a fall says so, and the fall stands',
+  async (view) => {
+    const { fall, show, events, sight } = await startWatching()
+    await fall(1)
+    await show(view, 6)
+    expect(sight()).toBe(view)
+    expect(await events()).toHaveLength(1)
+  }
+)
 
 test('a camera that dies after a fall says so, the fall stands, and it is restarted', async () => {
   const { fall, show, events, sight, watch } = await startWatching()
@@ -101,7 +104,15 @@ async function startWatching() {
         watch.see({ t: await nextFrame(), aspect: 4 / 3, pose: null, view })
     },
     async fall(secondsDown: number) {
-      const frames = act(STANDING, [[1, STANDING], [0.9, FALLEN], [secondsDown, FALLEN]], { fps: 10 })
+      const frames = act(
+        STANDING,
+        [
+          [1, STANDING],
+          [0.9, FALLEN],
+          [secondsDown, FALLEN],
+        ],
+        { fps: 10 }
+      )
       for (const frame of frames) watch.see({ ...frame, t: await nextFrame(), view: 'clear' })
     },
   }

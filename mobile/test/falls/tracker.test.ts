@@ -8,8 +8,10 @@ type Paint = (x: number, y: number) => number[]
 const [WIDTH, HEIGHT] = [320, 240]
 const grey = (level: number) => [level, level, level]
 const room: Paint = (x, y) => grey(60 + 80 * ((Math.floor(x / 50) + Math.floor(y / 50)) % 2))
-const withMark = (left: number, top: number, side = 8): Paint => (x, y) =>
-  x >= left && x < left + side && y >= top && y < top + side ? [255, 0, 0] : room(x, y)
+const withMark =
+  (left: number, top: number, side = 8): Paint =>
+  (x, y) =>
+    x >= left && x < left + side && y >= top && y < top + side ? [255, 0, 0] : room(x, y)
 
 describe.each([
   ['in a browser or Node', tracking],
@@ -67,7 +69,10 @@ describe.each([
   })
 
   /** The finder reports hips in the middle of the picture, and the nose is the red mark. */
-  function startCamera({ order = 'rgba', crown = [0, -50] }: { order?: Picture['order']; crown?: readonly number[] } = {}) {
+  function startCamera({
+    order = 'rgba',
+    crown = [0, -50],
+  }: { order?: Picture['order']; crown?: readonly number[] } = {}) {
     const tracker = createTracker()
     const finder = { sees: true }
     const sensor = { noisy: true }
@@ -79,7 +84,9 @@ describe.each([
       let step = track(tracker, { ...picture, t: 500 * frame++ })
       while (step.model) {
         ran.push(step.model)
-        step = step.resume(step.model === 'finder' ? find(finder.sees, crown) : markNose(step.input))
+        step = step.resume(
+          step.model === 'finder' ? find(finder.sees, crown) : markNose(step.input)
+        )
       }
       return { ...step.sighting, ran }
     }

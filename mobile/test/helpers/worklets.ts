@@ -28,11 +28,14 @@ function compile(file: string): object {
 
 function transfer(value: unknown, thread: object): unknown {
   if (typeof value === 'function') {
-    if (!('__initData' in value && '__closure' in value)) throw new Error(`${value.name} is not a worklet`)
+    if (!('__initData' in value && '__closure' in value))
+      throw new Error(`${value.name} is not a worklet`)
     const { code } = value.__initData as { code: string }
     return runInContext(`(${code})`, thread).bind({ __closure: transfer(value.__closure, thread) })
   }
   if (typeof value !== 'object' || value === null) return value
   if (Array.isArray(value)) return value.map((item) => transfer(item, thread))
-  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, transfer(item, thread)]))
+  return Object.fromEntries(
+    Object.entries(value).map(([key, item]) => [key, transfer(item, thread)])
+  )
 }
