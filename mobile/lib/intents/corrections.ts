@@ -17,6 +17,8 @@ export function lastCorrection(words: Word[]): Correction | undefined {
 }
 
 const CORRECTION = template('[oh] <marker> [<marker>] [<marker>]', {
-  marker:
-    'no | sorry | wait | actually | i (mean | meant) | or rather | make (that | it) | scratch that | correction',
+  marker: `
+    no | sorry | wait | actually | i (mean | meant) | or rather | make (that | it) | scratch that
+    correction
+    `,
 })

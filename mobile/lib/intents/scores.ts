@@ -15,7 +15,9 @@ export function readScore(words: Word[], scale: Scale): number | null {
 const vocabulary = {
   very: 'very | really | extremely | so | terribly | awfully',
   quite: 'a bit | a little [bit] | quite | rather | pretty | fairly | kind of | slightly',
-  low: 'low | down | sad | bad | blue | unhappy | depressed | poor | glum | fed up | gloomy | lonely',
+  low: `
+    low | down | sad | bad | blue | unhappy | depressed | poor | glum | fed up | gloomy | lonely
+  `,
   good: 'good | well | happy | cheerful',
 }
 
@@ -24,28 +26,48 @@ const RANGES = { pain: [0, 10], mood: [1, 5] }
 // Pain between none and the worst is asked for as a number: "bad" is 4 to one person, 8 to another.
 const DESCRIPTIONS: Record<Scale, [number, Template][]> = {
   pain: describe({
-    0: '(no pain | none | nothing | nil | pain free | (not in | do not have | have not got) any pain | not in pain | does not hurt | nothing hurts) [at all | whatsoever]',
+    0: `
+      (no pain | none | nothing | nil | pain free | (not in | do not have | have not got) any pain |
+          not in pain | does not hurt | nothing hurts) [at all | whatsoever]
+    `,
     10: '[the] worst [pain] (ever | possible | imaginable) [pain] | unbearable',
   }),
   mood: describe({
-    1: '<very> <low> | [<very> | absolutely | <quite>] (terrible | awful | dreadful | miserable | horrible | hopeless | wretched)',
+    1: `
+      <very> <low>
+      [<very> | absolutely | <quite>] (terrible | awful | dreadful | miserable | horrible |
+          hopeless | wretched)
+    `,
     2: '[<quite>] <low> | not [feeling] [<very> | too | that] (<good> | great)',
-    3: 'ok | all right | fine | so | average | middling | fair [to middling] | neutral | not [too | so] bad | in the middle',
+    3: `
+      ok | all right | fine | so | average | middling | fair [to middling] | neutral
+      not [too | so] bad | in the middle
+    `,
     4: '[<quite>] (good | happy | cheerful | content) | <quite> well',
-    5: '<very> <good> | [<very> | absolutely] (great | wonderful | excellent | fantastic | marvellous | brilliant | terrific)',
+    5: `
+      <very> <good>
+      [<very> | absolutely] (great | wonderful | excellent | fantastic | marvellous | brilliant |
+          terrific)
+    `,
   }),
 }
 
 const NUMBER = template('0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10')
 
 const A_REMARK = template(
-  '[not] [very | really | quite | pretty | too | so | a bit | much] (bad | sore | good | great | terrible | awful | better | worse)'
+  `
+  [not] [very | really | quite | pretty | too | so | a bit | much] (bad | sore | good | great |
+      terrible | awful | better | worse)
+  `
 )
 
 const AROUND_A_SCORE = template(`
-  a | an | about | around | roughly | maybe | probably | perhaps | like | say | only | just | still | at | number | level | ish
-  (i would | let us | i will) say | i (think | guess | suppose | reckon | said) | (i would | i will) (give | put | rate) it | call it | put [down]
-  (it | that) (is | feels | must be | would be) | i (am | feel | have) | feeling | [my | the] (pain | mood) [level | score] [is]
+  a | an | about | around | roughly | maybe | probably | perhaps | like | say | only | just | still
+  at | number | level | ish
+  (i would | let us | i will) say | i (think | guess | suppose | reckon | said)
+  (i would | i will) (give | put | rate) it | call it | put [down]
+  (it | that) (is | feels | must be | would be) | i (am | feel | have) | feeling
+  [my | the] (pain | mood) [level | score] [is]
   today | now | right now | this (morning | afternoon | evening) | at the moment | i am afraid
   oh | well | ok | yes | please | thank you | hey | clementine | dear | actually
 `)

@@ -95,7 +95,11 @@ function lineOf(words: Word[]): string {
 }
 
 function toSource(phrasings: string, vocabulary: Vocabulary, slots: string[]): string {
-  const parts = phrasings.trim().match(/<\w+>|\{\w+\}|[a-z0-9?-]+|[^ ]/g) ?? []
+  const parts =
+    phrasings
+      .trim()
+      .replace(/\|\n/g, '|')
+      .match(/<\w+>|\{\w+\}|[a-z0-9?-]+|[^ ]/g) ?? []
   const sources = parts.map((part) => {
     if (part[0] === '<') return toSource(vocabulary[part.slice(1, -1)], vocabulary, slots)
     if (part[0] !== '{') return /[a-z0-9]/.test(part) ? `${part} ` : (SYMBOLS[part] ?? part)

@@ -21,8 +21,12 @@ it.each(rowsOf(HEARD))('"%s" sounds like %s, and needs confirming', (heard, name
 })
 
 it.each(
-  sentences(`I took my pills | all of them | my morning tablets | what is the weather | a glass of water | the white one | not taken | skip it
-    I've taken them with water | remind me later | in a minute | I ran | my son | is anyone there | after dinner`)
+  sentences(`
+    I took my pills | all of them | my morning tablets | what is the weather | a glass of water
+    the white one | not taken | skip it
+    I've taken them with water | remind me later | in a minute | I ran | my son | is anyone there
+    after dinner
+  `)
 )('"%s" names no medicine', (heard) => {
   expect(matchBySound(heard, names)).toEqual([])
 })

@@ -1,20 +1,27 @@
 import { say } from './vocabulary'
 
 export const NEVER_LAST = say(`
-  (a | an | the | my | your | our | their | and | or | but | because | if | until | than | every | except | dr | mr | mrs | i mean | no (wait | sorry)
-  half past | quarter [past | to] | at half) $
+  (a | an | the | my | your | our | their | and | or | but | because | if | until | than | every |
+      except | dr | mr | mrs | i mean | no (wait | sorry) | half past | quarter [past | to] |
+      at half) $
 `)
 
 export const SELDOM_LAST = say(`
-  (to | for | with | from | of | at | on | in | into | about | by | under | behind | near | between | before | after | around | past | as | like to
-  is | are | i am | was | were | has | have | had | does | did | will | would | can | could | should | not | just | very | really | also
-  i | we | that | this | next | last | some | any | another | his | called | named | favourite | whether | which | who | where | when | what | how
-  want | need | took | tell me | remind me | give me | ^ (can | could | would | will | do) you | look up | search | _ (no | sorry | actually)) $
+  (to | for | with | from | of | at | on | in | into | about | by | under | behind | near |
+      between | before | after | around | past | as | like to | is | are | i am | was | were | has |
+      have | had | does | did | will | would | can | could | should | not | just | very | really |
+      also | i | we | that | this | next | last | some | any | another | his | called | named |
+      favourite | whether | which | who | where | when | what | how | want | need | took | tell me |
+      remind me | give me | ^ (can | could | would | will | do) you | look up | search | _ (no |
+      sorry | actually)) $
 `)
 
 /** "I've taken all" may go on "but the water pill". */
 export const ANSWER_MAY_TURN = say(
-  '(i [have] [just | already] (took | taken) | _ (taken | took | had) [them] all | and | ^ (to | for) | i do not) $'
+  `
+  (i [have] [just | already] (took | taken) | _ (taken | took | had) [them] all | and | ^ (to |
+      for) | i do not) $
+  `
 )
 
 /** "Help me" may go on "with my email", and "I fell" may go on "asleep". */
@@ -32,6 +39,8 @@ export const MAY_BE_A_START = say(
 )
 
 export const SMALL_TALK = say(`
-  hello | hi | good (morning | afternoon | evening | night) | thank you | yes | no | ok | how are you | who are you
-  (what | who | why | how) (is | was) that | i (like | love | know | did not know) that | (yes | no) i (am | did | have | do | was) [not]
+  hello | hi | good (morning | afternoon | evening | night) | thank you | yes | no | ok
+  how are you | who are you
+  (what | who | why | how) (is | was) that | i (like | love | know | did not know) that
+  (yes | no) i (am | did | have | do | was) [not]
 `)

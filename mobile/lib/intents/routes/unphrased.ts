@@ -12,8 +12,9 @@ export function readUnphrased(request: Request, weights: Weights): Intent {
   const { text, words, when, context } = request
   const asks = (request.isQuestion || cue.ASKING.isIn(words)) && !cue.CHANGING.isIn(words)
   const [medicine] = findSpelled(words, context.medicines).spelled
+  const scored = scoreRoute(featuresOf(request), weights, certaintyNeeded(request))
   // Talk of the person's own medicines stays on the device.
-  switch (scoreRoute(featuresOf(request), weights) ?? (medicine ? 'medicine' : 'chat')) {
+  switch (scored ?? (medicine ? 'medicine' : 'chat')) {
     case 'medicine':
       return {
         route: 'medicine',
@@ -35,4 +36,10 @@ export function readUnphrased(request: Request, weights: Weights): Intent {
     case 'chat':
       return { route: 'chat' }
   }
+}
+
+function certaintyNeeded({ words }: Request): number {
+  const namesRoute = cue.NAMES_A_ROUTE.isIn(words)
+  if (namesRoute === cue.NAMES_SOMETHING_ELSE.isIn(words)) return 0.7
+  return namesRoute ? 0.25 : 0.9
 }

@@ -14,11 +14,15 @@ export type ScoredRoute = (typeof SCORED_ROUTES)[number]
 /** One character a weight, route after route, so that loading them is no work at all. */
 export type Weights = string
 
-/** The route that logistic regression is sure enough of, or undefined. */
-export function scoreRoute(features: Features, weights: Weights): ScoredRoute | undefined {
+/** The likeliest route, unless chat is likelier than `1 - sureEnough`. */
+export function scoreRoute(
+  features: Features,
+  weights: Weights,
+  sureEnough: number
+): ScoredRoute | undefined {
   const chances = chancesOf(features, (index) => (weights.charCodeAt(index) - ZERO) * STEP)
   const notChat = chances.reduce((sum, chance) => sum + chance)
-  return notChat >= SURE_ENOUGH ? SCORED_ROUTES[chances.indexOf(Math.max(...chances))] : undefined
+  return notChat >= sureEnough ? SCORED_ROUTES[chances.indexOf(Math.max(...chances))] : undefined
 }
 
 /** The probability of each scored route. What is left over is chat's. */
@@ -39,7 +43,6 @@ export function packWeights(weights: Float32Array): Weights {
   return steps.map((step) => String.fromCharCode(ZERO + step)).join('')
 }
 
-const SURE_ENOUGH = 0.74
-const STEP = 0.05
+const STEP = 0.08
 const ZERO = 'O'.charCodeAt(0)
 const MOST = 47

@@ -76,26 +76,55 @@ export const TOPICS: Record<string, string> = {
 }
 
 export const TURNS_OF_PHRASE: [topic: string, said: Template][] = Object.entries({
-  planned: `(do | what | when) i have [got] (to (do | be | go | meet) | any | anything | a | an | on | going | for | next | coming) | am i [supposed to be] (doing | seeing | meeting)
-    my (day | week | morning | afternoon | evening | weekend) | my [_] events? | in the books`,
-  outing: `(things? | anything | something | stuff | what) [fun] to do | going on | what is on | (can | should) i (do | go) (in | this | tonight | today | tomorrow)
-    (any | what | _) shows | showing at | worth (doing | seeing)`,
-  news: `(what | anything | something) [has] happened | top (story | stories) | (york | the | financial | la) times | (washington | huffington) post
-    what is new (in | with | on) | exchange rate | (share | stock) price | updates? (on | about)`,
-  weather:
-    'high and low | (high | low) (for | today | tomorrow | tonight) | (is it | will it) (going to be | be) | temperature (in | for | outside | today | tomorrow | $) | how (hot | cold | warm)',
-  email:
-    '(new | any | unread | my) messages | (got | get | been) in touch | (heard | hear) (back | from)',
+  planned: `
+    (do | what | when) i have [got] (to (do | be | go | meet) | any | anything | a | an | on |
+        going | for | next | coming)
+    am i [supposed to be] (doing | seeing | meeting)
+    my (day | week | morning | afternoon | evening | weekend) | my [_] events? | in the books
+  `,
+  outing: `
+    (things? | anything | something | stuff | what) [fun] to do | going on | what is on
+    (can | should) i (do | go) (in | this | tonight | today | tomorrow)
+    (any | what | _) shows | showing at | worth (doing | seeing)
+  `,
+  news: `
+    (what | anything | something) [has] happened | top (story | stories)
+    (york | the | financial | la) times | (washington | huffington) post
+    what is new (in | with | on) | exchange rate | (share | stock) price | updates? (on | about)
+  `,
+  weather: `
+    high and low | (high | low) (for | today | tomorrow | tonight)
+    (is it | will it) (going to be | be) | temperature (in | for | outside | today | tomorrow | $)
+    how (hot | cold | warm)
+    `,
+  email: `
+    (new | any | unread | my) messages | (got | get | been) in touch | (heard | hear) (back | from)
+    `,
   writing: '^ tell _ (that | i)',
-  ownName: `my [_] (name | nickname | username) | names? * (for | about | with | call | address) me | (refer | referring) to me | (call | calling | address | reference) me (_ $ | as | by | something | $)
-    know me (by | as) | i [prefer to] go by | (am i | i am | i be | to be) (called | known | named | referred | addressed) | who (am i | i am) $ | i (have | got) a name`,
-  you: '(your | ais | its) [_] name | (call | address | refer to | named | made | created) you | (are | were) you | (speaking | talking) (to | with)',
-  language:
-    'in (spanish | french | german | italian | chinese | japanese | russian) | how (do | does | would | to) [_] [_] say | slang',
-  indoors:
-    'in (here | the house) | (turn | switch | power) [it] (on | off | up | down) | (set | make | raise | lower | change) the temperature',
-  telling:
-    '^ (i | we) (had | went | saw | met | was | were | enjoyed | made | have been) | ^ my _ (came | rang | visited | was | used | said | gave | brought)',
+  ownName: `
+    my [_] (name | nickname | username) | names? * (for | about | with | call | address) me
+    (refer | referring) to me
+    (call | calling | address | reference) me (_ $ | as | by | something | $)
+    know me (by | as) | i [prefer to] go by
+    (am i | i am | i be | to be) (called | known | named | referred | addressed)
+    who (am i | i am) $ | i (have | got) a name
+  `,
+  you: `
+    (your | ais | its) [_] name | (call | address | refer to | named | made | created) you
+    (are | were) you | (speaking | talking) (to | with)
+  `,
+  language: `
+    in (spanish | french | german | italian | chinese | japanese | russian)
+    how (do | does | would | to) [_] [_] say | slang
+    `,
+  indoors: `
+    in (here | the house) | (turn | switch | power) [it] (on | off | up | down)
+    (set | make | raise | lower | change) the temperature
+    `,
+  telling: `
+    ^ (i | we) (had | went | saw | met | was | were | enjoyed | made | have been)
+    ^ my _ (came | rang | visited | was | used | said | gave | brought)
+    `,
   history:
     '^ who (wrote | was | were | sang | painted | invented | played | discovered | composed)',
   soon: '(this | next | the) (week | weekend | month) | right now',
