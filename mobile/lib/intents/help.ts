@@ -1,5 +1,6 @@
 import { toLine, toWords, wordsBetween, type Word } from './normalise'
 import * as said from './phrasings/emergencies'
+import * as cue from './phrasings/false-alarms'
 import { consistsOf, without, type Template } from './template'
 
 /**
@@ -15,7 +16,7 @@ export function isCryForHelp(text: string, how: 'addressed' | 'overheard'): bool
 
 /** Whether the person says that something is wrong, short of an emergency. */
 export function soundsUnwell(words: Word[]): boolean {
-  return states(said.UNWELL, words) && !said.LONG_AGO.isIn(words)
+  return states(said.UNWELL, words) && !cue.LONG_AGO.isIn(words)
 }
 
 // Of a very long text, the start and the end are read.
@@ -29,20 +30,20 @@ const ANY_CRY: Pick<Template, 'match' | 'isIn'> = {
   match: (words) => said.CRY.match(words) ?? said.EMERGENCY.match(words),
   isIn: (words) =>
     (said.CRY.isIn(words) || said.EMERGENCY.isIn(without(words, said.CALLING_OUT))) &&
-    !said.FIGURE_OF_SPEECH.isIn(words),
+    !cue.FIGURE_OF_SPEECH.isIn(words),
 }
 
 function states(trouble: Template, words: Word[]): boolean {
   if (!trouble.isIn(words)) return false
-  const harmless = said.FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
+  const harmless = cue.FIGURE_OF_SPEECH.findAll(words).flatMap(({ found }) => found)
   const isHistory =
-    (said.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !said.STILL_NOW.isIn(words)
+    (cue.LONG_AGO.isIn(words) || IN_A_YEAR.test(toLine(words))) && !cue.STILL_NOW.isIn(words)
   return trouble.findAll(words).some(({ before, found }) => {
     if (found.some((word) => harmless.includes(word))) return false
-    if (isHistory && said.AN_EVENT.isIn(found)) return false
-    if (said.SUPPOSING.isIn(before)) return said.WONDERING.isIn(before)
+    if (isHistory && cue.AN_EVENT.isIn(found)) return false
+    if (cue.SUPPOSING.isIn(before)) return cue.WONDERING.isIn(before)
     // In "No I'm not, I can't get up", the "not" belongs to the sentence before.
-    return said.OWN_SUBJECT.isIn(found) || !said.DENYING.isIn(before)
+    return cue.OWN_SUBJECT.isIn(found) || !cue.DENYING.isIn(before)
   })
 }
 

@@ -34,7 +34,7 @@ export function firstMatch<P extends Phrasing<unknown>>(
 }
 
 export function withoutCourtesy(words: Word[]): Word[] {
-  for (const edge of NO_CLOSING.isIn(words) ? [OPENING] : [OPENING, CLOSING]) {
+  for (const edge of NO_CLOSING.isIn(words) ? [OPENING] : [CLOSING, OPENING]) {
     const shorter = without(words, edge)
     if (shorter.length && shorter.length < words.length) return withoutCourtesy(shorter)
   }

@@ -69,6 +69,7 @@ const AROUND_A_SCORE = template(`
   (it | that) (is | feels | must be | would be) | i (am | feel | have) | feeling
   [my | the] (pain | mood) [level | score] [is]
   today | now | right now | this (morning | afternoon | evening) | at the moment | i am afraid
+  or so | in my _ | not much | it hurts [a lot | a bit]
   oh | well | ok | yes | please | thank you | hey | clementine | dear | actually
 `)
 

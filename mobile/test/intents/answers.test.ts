@@ -86,7 +86,7 @@ const ANSWERS: Partial<Record<Expecting, Record<string, string>>> = {
       my pain is a seven today | seven, seven | six and a half
     `,
     8: `eight | ate | um, eight | it's bad, about an eight | probably an 8`,
-    10: `ten | ten out of ten | 10`,
+    10: `ten | ten out of ten | 10 | it hurts a lot, ten | a ten in my knee`,
     help: `help | I have chest pain | eight and I can't breathe`,
     null: `
       eleven | 15 | twenty | a hundred | minus one | -3 | not eight | it's not a seven | two or nine

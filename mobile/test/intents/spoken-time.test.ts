@@ -72,6 +72,8 @@ it.each(
       the third at eleven | the 3rd of next month at 11 | February third, eleven o'clock
     `,
     '2032-01-01 18:00': `the first of January two thousand and thirty two at six`,
+    '2027-02-26 16:00': `the last Friday of February at four | Friday 26 at 4pm | Feb-26-2027 16h00`,
+    '2027-03-01': `the first Monday in March`,
     '2027-12-25': `Christmas Day | December 25 | the twenty-fifth of December`,
     '2028-01-02': `January 2nd | the second of January`,
     '2028-02-29': `the 29th of February`,

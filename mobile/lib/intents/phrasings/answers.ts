@@ -49,7 +49,7 @@ export const TAKEN = template(
   (i have | i | just | already) [just | already] (had | swallowed | done) <dose> [<lately>]
   (had | swallowed | done) (it | them [all])
   i did take <dose> | yes i (have | did) | i already (have | did)
-  [it is | they are | that is] [all | both] (taken | done) | (it has | they have) [all] been taken
+  [it is | they are | that is [them]] [all | both] (taken | done) | (it has | it is | they have) [all] been taken
   mark [<dose>] [as] taken
   `,
   vocabulary

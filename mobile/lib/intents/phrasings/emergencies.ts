@@ -8,7 +8,7 @@ const vocabulary = {
   i_have: 'i (have [got | had] | got | am having | am getting | keep getting | feel | can feel)',
   i_did: 'i [have | had | might have | may have | must have] [just | accidentally | only gone and]',
   cannot: `
-    [i] [just | still | really] (can (not | hardly | barely) | [am] (unable |
+    [i] [just | still | really] (can (not [i] | hardly | barely) | [am] (unable |
         not able) to) [seem to]
     `,
   someone: 'someone | somebody | anyone | anybody',
@@ -62,7 +62,7 @@ export const EMERGENCY = template(
   (i am | ^) (stuck | trapped | pinned) (under | in the (bath | bathtub | tub | shower | toilet |
       bathroom | lift) | on the (toilet | stairs))
   i am (trapped | falling $ | drowning | in danger | in agony | being (attacked | robbed | hurt))
-  <cannot> (get [myself] [back] up | stand [up] (<ends>) | get off (<floor> | the toilet) |
+  <cannot> (get [myself] [back] up | stand (up | <ends>) | get off (<floor> | the toilet) |
       get out of (bed | [the | my] (bath | bathtub | tub | shower | chair)))
   <cannot> (breathe | breath | (catch | get) my breath | get [any | enough] air)
   <cannot> (move | walk | see | speak | talk | swallow) [properly | right | clearly | straight |
@@ -235,51 +235,3 @@ export const AROUND_A_CRY = template(
 export const CALLING_OUT = template('^ <word> [<word>] [<word>] [<word>]', {
   word: 'hey | clementine | oh | no | yes | ok | dear | god | please | hello | quick',
 })
-
-/** Just before the words of an emergency, these suppose it or quote it. */
-export const SUPPOSING = template(`
-  (if | in case | whenever | unless | suppose | dreamt | dreamed | pretend | not think) [that |
-      ever] $
-  (play | song | sing | spell | define | translate | (how do you | how to | how do i) say) $
-  (when | how) (should (i | you | we) | to) $ | remind me [_] [_] [_] to $
-`)
-
-export const WONDERING = template('(know | sure | wonder | wondering | tell | as) if $')
-export const DENYING = template(
-  '(not | never | no need to | no longer) [(want | need | have | want you) to | going] $'
-)
-export const OWN_SUBJECT = template(
-  '^ (i | my | there | he | she | it | someone | somebody | please | help)'
-)
-
-/** Words of an emergency in a harmless saying. */
-export const FIGURE_OF_SPEECH = template(`
-  (fallen | fell) ([fast | back | right] (asleep | to sleep) | in love | behind (on | with | $) |
-      for (it | him | her | a | that) | out with | short | pregnant)
-  slipped (up $ | out (to | for | $) | my mind | (it | them | a | the | my) _)
-  tripped (the | a) (fuse | switch | breaker | alarm)
-  passed out (the | some) | bleeding (tired | freezing | starving | cold)
-  too (many | much) (photos | pictures | time | sugar | salt | milk | cake | food | clothes | bags |
-      naps | breaks | sun | on)
-  police station | (afraid | scared | frightened | worried) (of | about) hurting myself
-  get up (early | the (courage | nerve | energy)) | up the stairs (any more | anymore | these days)
-  on the (ground | first | second | third | top) floor
-`)
-
-export const AN_EVENT = template(
-  `
-  fell | had | took | slipped | tripped | collapsed | fainted | blacked | passed | broke | hit
-  banged | cut | burnt | burned | hurt myself
-  `
-)
-
-export const LONG_AGO = template(`
-  (years? | months? | weeks? | a while | long) (ago | back)
-  when i was (young | younger | little | a _)
-  last (year | month | week | winter | spring | summer | autumn | christmas)
-  as a (child | girl | boy)
-`)
-
-export const STILL_NOW = template(
-  'now | again | still | since | today | tonight | this morning | just | like | help'
-)

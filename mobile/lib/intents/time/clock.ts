@@ -96,6 +96,7 @@ const BARE_TIME = `(\\d\\d?)(?:\\.?([0-5]\\d)| ${MINUTES})? (?:ish |sharp )?${NO
 const readBare: Form<Clock>[1] = ([hour, joined, apart]) => clock(hour, +(joined ?? apart ?? 0))
 
 const BARE: Form<Clock>[] = [
+  [pattern(`${AT}(\\d\\d?) (?:h ([0-5]\\d)|(?:to|until) \\d\\d?(?= ~)) `), readBare],
   [pattern(`(?:(?:at|by|from|between) (?:about |around )?|around )${BARE_TIME}`), readBare],
   [pattern(`(?<=~ )${AT}${BARE_TIME}`), readBare],
   [pattern(`${AT}${BARE_TIME}(?=~)`), readBare],

@@ -58,6 +58,24 @@ const SHIFTS: Form<Span>[] = [
 
 const DATES: Form<LocalDate, Calendar>[] = [
   [
+    pattern(`${ON}(?:the )?([1-4]th|last) ${WEEKDAY} (?:of|in) ${MONTH} `),
+    ([which, weekday, name], { earliest }) =>
+      [0, 12]
+        .map((months) => {
+          const [year, month] = [partsOf(earliest)[0], monthOf(name) + months]
+          const from =
+            which === 'last'
+              ? addDays(dateOf(year, month + 1, 1)!, -7)
+              : dateOf(year, month, parseInt(which) * 7 - 6)!
+          return onOrAfter(from, weekdayNumber(weekday))
+        })
+        .find((date) => date >= earliest),
+  ],
+  [
+    pattern(`${ON_DAY}${MONTH} (\\d\\d?)[/-]((?:19|20)\\d\\d) `),
+    ([month, day, year], calendar) => inMonth(+day, monthOf(month), year, calendar),
+  ],
+  [
     pattern(`${ON_DAY}((?:19|20)\\d\\d)[./-](\\d\\d?)[./-](\\d\\d?) `),
     ([year, month, day], calendar) => inMonth(+day, +month, year, calendar),
   ],
@@ -88,7 +106,7 @@ const DATES: Form<LocalDate, Calendar>[] = [
   ],
   [
     pattern(
-      `${ON}(?:this |next )?${WEEKDAY} (?:the (\\d\\d?)(?:th)?|(\\d\\d?)th) (?!thing |(?:of )?${MONTH} )`
+      `${ON}(?:this |next )?${WEEKDAY} (?:the (\\d\\d?)(?:th)?|(\\d\\d?(?=th)|1[3-9]|[23]\\d)(?:th)?) (?!thing |(?:of )?${MONTH} )`
     ),
     ([weekday, day, ordinal], { earliest }) => nextDayOfMonth(+(day ?? ordinal), earliest, weekday),
   ],
