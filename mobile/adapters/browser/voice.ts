@@ -1,13 +1,5 @@
 import type { VoiceAdapters } from '@/lib/ports/voice'
+import { recogniser } from './recogniser'
 import { speaker } from './speaker'
 
-export const voiceAdapters: VoiceAdapters = {
-  speaker,
-  recogniser: {
-    prepare: async () => 'unsupported',
-    open() {
-      throw new Error('There is no recogniser')
-    },
-    downloadModel: null,
-  },
-}
+export const voiceAdapters: VoiceAdapters = { speaker, recogniser }

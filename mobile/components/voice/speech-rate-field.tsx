@@ -1,5 +1,7 @@
 import { SliderField } from '@/components/ui/slider-field'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { VoiceSample } from './voice-sample'
 
 export function SpeechRateField({
   value,
@@ -13,14 +15,17 @@ export function SpeechRateField({
       ? 'Usual speed'
       : `${Math.round(Math.abs(value - 1) * 100)}% ${value < 1 ? 'slower' : 'faster'}`
   return (
-    <SliderField
-      label="How fast I speak"
-      min={0.5}
-      max={1.5}
-      step={0.1}
-      lessLabel="Slower"
-      moreLabel="Faster"
-      {...{ value, words, onChange }}
-    />
+    <View className="gap-3">
+      <SliderField
+        label="How fast I speak"
+        min={0.5}
+        max={1.5}
+        step={0.1}
+        lessLabel="Slower"
+        moreLabel="Faster"
+        {...{ value, words, onChange }}
+      />
+      <VoiceSample rate={value} />
+    </View>
   )
 }

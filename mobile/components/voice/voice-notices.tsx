@@ -7,11 +7,11 @@ import { useCare, useConversation } from '@/lib/hooks/use-services'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import type { ReactNode } from 'react'
+import { DownloadSpeechPack } from './speech-pack-card'
 
 /** Why Clementine cannot hear, with the way to put it right. */
 export function HearingNotice(): ReactNode {
   const conversation = useConversation()
-  const { downloadModel } = useCare().adapters.recogniser
   const hearing = useConversationState('hearing')
   const reason = useConversationState('deafBecause')
   if (!reason) return null
@@ -19,9 +19,7 @@ export function HearingNotice(): ReactNode {
     <Banner tone="neutral" icon={MicOff} title="I can’t hear you" detail={reason}>
       {hearing === 'microphone-off' && <TurnOn name="microphone" label="Turn on the microphone" />}
       {hearing === 'speech-off' && <TurnOn name="speech" label="Turn on speech recognition" />}
-      {hearing === 'no-model' && downloadModel && (
-        <Button variant="outline" size="small" label="Download it" onPress={downloadModel} />
-      )}
+      {hearing === 'no-model' && <DownloadSpeechPack />}
       {(hearing === 'needs-touch' || hearing === 'failed') && (
         <Button
           variant="outline"

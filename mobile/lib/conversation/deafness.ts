@@ -9,6 +9,7 @@ export const deafBecause: Record<Hearing, string | null> = {
   'no-model': 'This phone needs its English speech pack, so that your voice can stay on it.',
   unsupported:
     "This device can't recognise speech without sending your voice away, so I don't listen.",
+  'dictation-off': 'Please turn on Dictation in the phone’s Settings, under General and Keyboard.',
   'needs-touch': 'The browser lets me listen once you have tapped this page.',
   failed: 'Listening has stopped working. I will keep trying.',
 }

@@ -2,7 +2,7 @@ import type { Care } from '@/lib/care/context'
 import { recordMessage } from '@/lib/care/messages'
 import type { Route } from '@/lib/intents/types'
 import type { Rank, Reply } from '@/lib/replies/types'
-import type { Question } from './questions'
+import { isCountdown, type Question } from './questions'
 import { quietly } from './quietly'
 import { scriptOf, type Script } from './script'
 
@@ -34,7 +34,8 @@ export type Line = Omit<Remark, keyof Reply> & {
 }
 
 export function lineOf(care: Care, remark: Remark, signal?: AbortSignal): Line {
-  const { route, rank, key, standing, unasked, filler, screen, expect } = remark
+  const { route, key, standing, unasked, filler, screen, expect } = remark
+  const rank = expect && isCountdown({ expect }) ? 'safety' : remark.rank
   const script = scriptOf(remark.say, signal)
   let settled = false
   return {

@@ -9,12 +9,12 @@ import type { Thread } from './respond'
 import { createSpeaking } from './speaking'
 import { createSpeechQueue, cutsIn, isBriefReply, type Floor } from './speech-queue'
 import { runTurn, type RunningTurn } from './turn'
-import type { Conversation, ConversationState, Later, Utterance } from './types'
+import type { Conversation, ConversationState, Later, Navigate, Utterance } from './types'
 import { createWaiting } from './waiting'
 
 export type Machine = Pick<Conversation, 'refresh' | 'tap' | 'hush' | 'announce' | 'withdraw'> & {
   /** It listens and speaks until this is undone. Until then, announcements are held. */
-  run(navigate: (screen: string) => void): Unsubscribe
+  run(navigate: Navigate): Unsubscribe
   hear(utterance: Utterance): Promise<void>
   forgetQueued(): void
 }
@@ -29,7 +29,7 @@ export function createMachine(
   const questions = createQuestions(care.now)
   const queue = createSpeechQueue()
   const thread: Thread = { questions, queue, lastSaid: null, undo: null }
-  let running: { navigate(screen: string): void } | null = null
+  let running: { navigate: Navigate } | null = null
   let thinking: RunningTurn | null = null
   let latestTurn: RunningTurn | null = null
   let typing = false
@@ -108,7 +108,7 @@ export function createMachine(
     if (line.script.text() && !line.filler) thread.lastSaid = line
     if (line.unasked) state.setState({ heard: '', said: line.script.text() })
     if (!line.started && line.unasked) void line.store()
-    if (!line.started && line.screen) running?.navigate(line.screen)
+    if (!line.started && line.screen) running?.navigate(line.screen, line.route)
     line.started = true
     speaking.begin(line)
   }
@@ -166,7 +166,8 @@ export function createMachine(
     if (thinking === turn) {
       thinking = null
       if (speaking.now()?.filler) speaking.cut()
-      if (line || turn.rank !== 'safety') waiting.owe(null)
+      if (line) waiting.owe(null)
+      else if (turn.rank !== 'safety') waiting.cutShort()
     }
     if (line) queue.add(line)
     advance()
@@ -176,6 +177,11 @@ export function createMachine(
     queue.drop((line) => line.key === key)
     if (speaking.now()?.key === key) speaking.cut()
     questions.withdraw(key)
+    // Its words are no longer true, so they are neither shown nor repeated.
+    if (thread.lastSaid?.key === key) {
+      thread.lastSaid = null
+      state.setState({ said: '' })
+    }
     const wait = waiting.now()
     if (wait?.question?.key === key && !wait.called) waiting.suspend()
   }
@@ -212,7 +218,9 @@ export function createMachine(
       }
     },
     announce(announcement, options) {
-      withdraw(announcement.key)
+      const { key, undo, route } = announcement
+      withdraw(key)
+      if (undo) thread.undo = { run: undo, route }
       const line = lineOf(care, { ...announcement, ...options, unasked: true })
       queue.add(line)
       // It most likely answers a tap, which shows that no spoken answer is coming.

@@ -66,6 +66,11 @@ export function createQuestions(now: () => Date): Questions {
   }
 }
 
+/** An alert goes out unless it is answered. */
+export function isCountdown({ expect }: Pick<Question, 'expect'>): boolean {
+  return expect.kind === 'fall' || expect.kind === 'cancel'
+}
+
 /** Writing a message takes a slow typist a while. */
 export function lifetimeOf({ expect }: Question): number {
   return expect.kind === 'dictation' || expect.kind === 'send' ? 10 * MINUTE : FRESH_MS

@@ -9,7 +9,7 @@ import { replyTo } from '@/lib/replies'
 import { replyToOverheardCry } from '@/lib/replies/help/overheard'
 import type { Reply, Turn } from '@/lib/replies/types'
 import type { Line, Remark } from './line'
-import type { Question, Questions } from './questions'
+import { isCountdown, type Question, type Questions } from './questions'
 import { quietly } from './quietly'
 import type { SpeechQueue } from './speech-queue'
 import type { Utterance } from './types'
@@ -35,7 +35,7 @@ export async function respond(
   const open = thread.questions.open()
   const crying = isCry(utterance, thread.questions)
 
-  for (const question of open.filter(seesWordsFirst)) {
+  for (const question of open.filter(isCountdown)) {
     // A cry must still get through when the question's own handler fails.
     const answer = (): Promise<Remark | null> => offer(exchange, question)
     const remark = await (crying ? quietly(answer) : answer())
@@ -46,7 +46,7 @@ export async function respond(
   if (crying) return request(exchange, { route: 'help' })
 
   const intent = understand(utterance.text, wordsContext(care, await knownMedicines(care)))
-  for (const question of open.filter((each) => !seesWordsFirst(each))) {
+  for (const question of open.filter((each) => !isCountdown(each))) {
     if (question.expect.kind === 'text' && isAction(intent, 'repeat')) break
     if (!thread.questions.isFresh(question) && isBareYesOrNo(utterance.text, question))
       return askAgain(exchange, question)
@@ -54,14 +54,16 @@ export async function respond(
     if (remark) return remark
   }
   const current = thread.questions.current()
-  return current && !isClearRequest(intent, utterance, current)
-    ? askAgain(exchange, current)
-    : request(exchange, intent)
+  if (!current || isClearRequest(intent, utterance, current)) return request(exchange, intent)
+  // News of the alert has come since, so the countdown may be over and must not be asked again.
+  if (isCountdown(current) && thread.lastSaid?.question?.expect !== current.expect)
+    return utterance.via === 'asked' ? null : request(exchange, intent)
+  return askAgain(exchange, current)
 }
 
 /** Whether these words may raise or stop an alert, so that nothing may abort their turn. */
 export function isUrgent(utterance: Utterance, questions: Questions): boolean {
-  return isCry(utterance, questions) || questions.open().some(seesWordsFirst)
+  return isCry(utterance, questions) || questions.open().some(isCountdown)
 }
 
 type Exchange = { care: Care; thread: Thread; utterance: Utterance; turn: Turn }
@@ -101,7 +103,7 @@ async function request(exchange: Exchange, intent: Intent): Promise<Remark> {
   await keep(exchange, intent.route)
 
   if (isAction(intent, 'repeat')) {
-    if (!lastSaid) return plain("I haven't said anything yet.")
+    if (!lastSaid) return plain('I have nothing to repeat just now.')
     // Not under its first route: a memory deleted since must not find its way back to a model.
     return { ...plain(lastSaid.script.text()), question }
   }
@@ -131,10 +133,6 @@ function isCry({ text, via }: Utterance, questions: Questions): boolean {
   return via === 'overheard' || isCryForHelp(text, dictating ? 'overheard' : 'addressed')
 }
 
-function seesWordsFirst({ expect }: Question): boolean {
-  return expect.kind === 'fall' || expect.kind === 'cancel'
-}
-
 function isBareYesOrNo(text: string, { expect }: Question): boolean {
   if (expect.kind === 'dictation' || NAMES_ITS_SUBJECT.test(text)) return false
   return readAnswer(text, 'yes-no') !== null
@@ -144,7 +142,7 @@ function isBareYesOrNo(text: string, { expect }: Question): boolean {
 function isClearRequest(intent: Intent, utterance: Utterance, question: Question): boolean {
   if (utterance.doubtful) return false
   // Talk in the room must not draw her away from a countdown.
-  if (seesWordsFirst(question) && utterance.via === 'asked')
+  if (isCountdown(question) && utterance.via === 'asked')
     return isAction(intent, 'repeat', 'stop-alarm')
   if (intent.route !== 'chat') return !('action' in intent) || intent.action !== 'unclear'
   return (

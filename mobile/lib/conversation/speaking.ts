@@ -1,5 +1,6 @@
 import type { Care } from '@/lib/care/context'
 import { isReminder, type Line } from './line'
+import { isCountdown } from './questions'
 import { readAloud } from './read-aloud'
 import type { SpeechQueue } from './speech-queue'
 import type { Later } from './types'
@@ -58,21 +59,21 @@ export function createSpeaking(care: Care, later: Later, hooks: SpeakingHooks): 
     giveWayToPerson() {
       const line = silence()
       if (!line) return
-      if (!isReminder(line) || isCountdown(line) || line.postponed)
+      if (!isReminder(line) || startsCountdown(line) || line.postponed)
         return line.settle('interrupted')
       hooks.queue.putBack(Object.assign(line, { postponed: true }))
     },
     giveWayTo(next) {
       const line = silence()
       if (!line) return
-      const stillMatters = isReminder(line) || (next !== null && !isCountdown(next))
-      if (stillMatters && !isCountdown(line) && !line.filler) hooks.queue.putBack(line)
+      const stillMatters = isReminder(line) || (next !== null && !startsCountdown(next))
+      if (stillMatters && !startsCountdown(line) && !line.filler) hooks.queue.putBack(line)
       else line.settle('interrupted')
     },
   }
 }
 
 // Its time starts when its speech ends, so saying it again would hold an alert back.
-function isCountdown(line: Line): boolean {
-  return line.rank === 'safety' && line.question !== undefined
+function startsCountdown(line: Line): boolean {
+  return line.question !== undefined && isCountdown(line.question)
 }

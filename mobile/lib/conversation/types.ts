@@ -1,3 +1,4 @@
+import type { Route } from '@/lib/intents/types'
 import type { RecogniserTrouble, SpeakingTrouble } from '@/lib/ports/voice'
 import type { Announcement } from '@/lib/replies/types'
 import type { StoreApi } from 'zustand/vanilla'
@@ -5,7 +6,7 @@ import type { StoreApi } from 'zustand/vanilla'
 export interface Conversation {
   readonly state: StoreApi<ConversationState>
   /** Starts following the profile, permissions and foreground. `navigate` gets `Reply.screen`. */
-  start(navigate: (screen: string) => void): void
+  start(navigate: Navigate): void
   /** Closes the microphone and forgets all but the prompts still due. `start` may follow. */
   stop(): void
   /** Reads permissions again, after one was asked for. */
@@ -20,6 +21,8 @@ export interface Conversation {
   announce(announcement: Announcement, options?: { standing: boolean }): void
   withdraw(key: string): void
 }
+
+export type Navigate = (screen: string, route: Route) => void
 
 export type ConversationState = {
   phase: 'idle' | 'listening' | 'thinking' | 'speaking'

@@ -12,6 +12,8 @@ export type Waiting = {
   owe(question: Question | null): void
   owed(): Question | null
   forAnswer(question: Question): void
+  /** Only other talk is being heard, which is as good as silence. */
+  cutShort(): void
   /** Something else has the floor. An answer that is owed a wait still gets it afterwards. */
   suspend(): void
 }
@@ -31,6 +33,7 @@ export function createWaiting(later: Later, hooks: WaitingHooks): Waiting {
   const { questions } = hooks
   let wait: Wait | null = null
   let owed: Question | null = null
+  let resumed = false
   let callOff = (): void => {}
   let callOffGivingUp = (): void => {}
 
@@ -68,12 +71,20 @@ export function createWaiting(later: Later, hooks: WaitingHooks): Waiting {
   return {
     now: () => wait,
     forRequest: () => begin({ called: true, question: questions.current() }, USUAL_WAIT_MS),
-    forAnswer: (question) => begin({ called: false, question }, waitOf(question)),
+    forAnswer(question) {
+      begin(
+        { called: false, question },
+        Math.min(waitOf(question), resumed ? USUAL_WAIT_MS : Infinity)
+      )
+      resumed = true
+    },
     owe(question) {
       callOffGivingUp()
       owed = question
+      resumed = false
     },
     owed: () => (owed === questions.current() ? owed : null),
+    cutShort: () => begin({ called: false, question: owed }, 0),
     suspend() {
       callOff()
       wait = null

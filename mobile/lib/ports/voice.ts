@@ -27,7 +27,8 @@ export interface Recogniser {
   downloadModel: (() => Promise<void>) | null
 }
 
-export type RecogniserTrouble = 'no-model' | 'unsupported' | 'needs-touch' | 'failed'
+export type RecogniserTrouble =
+  'no-model' | 'unsupported' | 'dictation-off' | 'needs-touch' | 'failed'
 
 export type RecogniserEvents = {
   /** Several times a second while the microphone is open, in silence too. */
@@ -63,8 +64,12 @@ export type Speech = {
   text: string
   /** True once `text` covers everything up to `endedAt`. */
   settled: boolean
-  /** It sounded like an expected answer, but not clearly like one of them. */
-  doubtful?: boolean
+  /** The recogniser is not sure of the words. */
+  shaky?: boolean
+  resembles?: Resemblance
 }
+
+/** The expected answer that the sound is most like, whatever `text` says. `tied` with another. */
+export type Resemblance = { phrase: string; match: 'sure' | 'likely' | 'tied' }
 
 export const WAKE_PHRASE = 'Hey Clementine'

@@ -119,6 +119,8 @@ describe('a turn', () => {
     expect(await talk.say('say that again')).toBe('Saved.')
     expect(await talk.say('undo')).toBe('Undone.')
     expect(await talk.say('undo')).toBe('There is nothing to undo.')
+    await talk.announce(reminder({ undo: async () => ({ say: 'Tap undone.' }) }))
+    expect(await talk.say('undo')).toBe('Tap undone.')
   })
 })
 
@@ -152,6 +154,14 @@ describe('a question', () => {
     expect(await talk.say('taken')).not.toContain('Got')
   })
 
+  test('that is withdrawn is no longer shown or repeated', async () => {
+    const { talk } = await begin()
+    await talk.announce(reminder({ expect: asking('dose') }), standing)
+    talk.conversation.withdraw('dose')
+    expect(talk.conversation.state.getState()).toMatchObject({ said: '', phase: 'idle' })
+    expect(await talk.say('say that again')).toBe('I have nothing to repeat just now.')
+  })
+
   test('is answered aloud without the wake phrase only just after it was asked', async () => {
     const { talk, stored } = await begin()
     await talk.announce(reminder({ expect: asking('dose') }), standing)
@@ -166,10 +176,11 @@ describe('a question', () => {
 
   test('stores none of the talk around it, and soon stops asking', async () => {
     const { talk, stored } = await begin()
-    await talk.announce(reminder({ expect: asking('dose') }), standing)
+    const onSilence = async () => ({ say: 'Left it.' })
+    await talk.announce(reminder({ expect: asking('dose', { onSilence }) }), standing)
     const replies = []
     for (let time = 0; time < 4; time++) replies.push(await talk.speak('a large latte', 5500))
-    expect(replies).toEqual(['Again dose?', 'Again dose?', '', ''])
+    expect(replies).toEqual(['Again dose?', 'Again dose?', 'Left it.', ''])
     expect((await stored()).join()).not.toContain('latte')
   })
 
@@ -177,7 +188,7 @@ describe('a question', () => {
     const { talk } = await begin()
     const onSilence = async () => ({ say: 'Left it.' })
     handler.mockResolvedValue({ say: 'Delete it?', expect: asking('yes-no', { onSilence }) })
-    await talk.speak('hey Clementine cancel my dentist appointment')
+    await talk.speak('hey Clementine cancel my dentist appointment', 3500)
     expect(await talk.pass(9000)).toBe('Left it.')
     await talk.say('cancel my dentist appointment')
     expect(await talk.pass(60_000)).toBe('')
@@ -192,6 +203,15 @@ describe('help', () => {
     expect(await talk.say("I've fallen")).toBe('About help.')
     await talk.announce(fall(), standing)
     expect(await talk.say('help')).toBe('Got help.')
+  })
+
+  test('keeps listening through talk in the room, but is not asked again once it is over', async () => {
+    const { talk } = await begin()
+    await talk.announce(fall())
+    expect(await talk.speak('read my email')).toBe('Again fall?')
+    await talk.announce(fall({ key: 'news', say: 'Sent.', expect: undefined }))
+    expect(await talk.speak('read my email')).toBe('')
+    expect(await talk.speak("I'm OK")).toBe('Got ok.')
   })
 
   test('in dictation must be the whole utterance', async () => {

@@ -90,6 +90,15 @@ describe('the end of a turn', () => {
     expect(await talk.pass(2200)).toBe('[tell me about roses]')
   })
 
+  test('comes sooner for someone who never pauses', async () => {
+    const { talk } = await begin()
+    expect(await talk.speak('hey Clementine tell me about roses', 3000)).toBe('')
+    for (let time = 0; time < 16; time++) await talk.speak('hey Clementine what time is it')
+    expect(await talk.speak('hey Clementine tell me about roses', 1300)).toBe(
+      '[tell me about roses]'
+    )
+  })
+
   test('comes with a second tap, or when talk never stops', async () => {
     const { talk } = await begin()
     talk.conversation.tap()

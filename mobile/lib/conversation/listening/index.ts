@@ -1,5 +1,6 @@
 import { findProfile } from '@/db/profiles'
 import type { Care } from '@/lib/care/context'
+import { completeness } from '@/lib/intents/completeness'
 import type { Unsubscribe } from '@/lib/ports/device'
 import type { Recognition } from '@/lib/ports/voice'
 import type { Expectation } from '@/lib/replies/types'
@@ -56,6 +57,8 @@ export function createListening(care: Care, later: Later, events: ListeningEvent
   })
 
   function listenTo(recognition: Recognition): Listener {
+    // Its first use compiles the phrasings, which would otherwise delay the first reply.
+    completeness('good to see the garden', null, wordsContext(care, medicines))
     return createListener(
       { recognition, pace, context: () => wordsContext(care, medicines) },
       events

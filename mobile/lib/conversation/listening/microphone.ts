@@ -27,6 +27,7 @@ export function createMicrophone(
   let wanted = false
   let checks = 0
   let failures = 0
+  let mustProve = false
   let callOff = (): void => {}
 
   async function check(): Promise<void> {
@@ -35,7 +36,7 @@ export function createMicrophone(
     if (mine !== checks) return
     if (trouble) return fail(trouble)
     usable = true
-    if (failures < FAILURES_TO_TELL || !wanted) events.onHearing('ready')
+    if (!mustProve || !wanted) events.onHearing('ready')
     follow()
   }
 
@@ -45,14 +46,17 @@ export function createMicrophone(
       return microphone === 'unavailable' ? 'no-microphone' : 'microphone-off'
     const speech = await adapters.permissions.check('speech')
     if (speech !== 'granted') return speech === 'unavailable' ? 'unsupported' : 'speech-off'
-    if (mine === checks && !usable && failures === 0) events.onHearing('starting')
+    if (mine === checks && !usable && !mustProve) events.onHearing('starting')
     return adapters.recogniser.prepare()
   }
 
   function fail(trouble: HearingTrouble): void {
     usable = false
     close()
-    if (trouble !== 'failed' || ++failures >= FAILURES_TO_TELL) events.onHearing(trouble)
+    if (trouble !== 'failed' || ++failures >= FAILURES_TO_TELL) {
+      mustProve = ONLY_FOUND_BY_TRYING.includes(trouble)
+      events.onHearing(trouble)
+    }
     // A download may finish, or a permission be given, without the app being told.
     const restMs =
       trouble === 'failed' ? Math.min(125 * 2 ** failures, LONGEST_REST_MS) : RECHECK_MS
@@ -66,6 +70,7 @@ export function createMicrophone(
         if (recognition !== opened) return
         if (++sounds === STEADY_SOUNDS) {
           failures = 0
+          mustProve = false
           events.onHearing('ready')
         }
         events.onSound(sound)
@@ -109,6 +114,7 @@ export function createMicrophone(
   }
 }
 
+const ONLY_FOUND_BY_TRYING: HearingTrouble[] = ['failed', 'needs-touch', 'dictation-off']
 const FAILURES_TO_TELL = 3
 const STEADY_SOUNDS = 20
 const LONGEST_REST_MS = 30_000
