@@ -66,7 +66,7 @@ const SPELLINGS = table(`
 const ENDINGS: [RegExp, string][] = [
   [/^(do|does|did|have|has|had|is|are|was|were|could|would|should|must|need)n'?t$/, '$1 not'],
   [/^(what|when|where|who|how|that|there|here|it|he|she)'?s$/, '$1 is'],
-  [/^(everything|something|someone|somebody|nothing|all)'s$/, '$1 is'],
+  [/^(everything|something|someone|somebody|nothing|all)'?s$/, '$1 is'],
   [/'m$/, ' am'],
   [/'ve$/, ' have'],
   [/'re$/, ' are'],
