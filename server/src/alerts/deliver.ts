@@ -1,8 +1,9 @@
 import type { DeliveryStatus } from '@clementine/contract/alerts'
-import { and, eq, inArray, ne } from 'drizzle-orm'
+import { and, eq, inArray, ne, sql } from 'drizzle-orm'
 import type { Destination } from '../adapters/gateway/types'
 import { isLinked } from '../caregivers/links'
 import { alertToCoordinator, alertToIncident } from '../db/joins'
+import { prepared } from '../db/prepared'
 import {
   accounts,
   alerts,
@@ -27,27 +28,7 @@ export async function deliver(
   { id, tries }: Payloads['deliver']
 ): Promise<void> {
   const { db, config } = services
-  const [found] = await db
-    .select({
-      delivery: deliveries,
-      clientId: coordinators.clientId,
-      coordinatorId: coordinators.id,
-      phone: coordinators.phone,
-      phoneConfirmed: coordinators.phoneConfirmed,
-      pushAddress: sessions.pushAddress,
-      acknowledgedAt: incidents.acknowledgedAt,
-      clearedAt: incidents.clearedAt,
-    })
-    .from(deliveries)
-    .innerJoin(alerts, eq(alerts.id, deliveries.alertId))
-    .innerJoin(incidents, alertToIncident)
-    .innerJoin(coordinators, alertToCoordinator)
-    .leftJoin(accounts, isLinked)
-    .leftJoin(
-      sessions,
-      and(eq(sessions.id, deliveries.sessionId), eq(sessions.accountId, accounts.id))
-    )
-    .where(eq(deliveries.id, id))
+  const [found] = await findDelivery(db).execute({ id })
   if (!found || found.delivery.status === 'sent') return
 
   const { delivery, clientId, coordinatorId, phone, phoneConfirmed, pushAddress } = found
@@ -87,12 +68,47 @@ async function record(
   status: DeliveryStatus
 ): Promise<void> {
   if (purpose !== 'all_clear' && (status === 'sent' || (status === 'failed' && !sessionId)))
-    await db
-      .update(alerts)
-      .set({ status })
-      .where(and(eq(alerts.id, alertId), inArray(alerts.status, ['queued', 'failed'])))
-  await db
-    .update(deliveries)
-    .set({ status })
-    .where(and(eq(deliveries.id, id), ne(deliveries.status, 'sent')))
+    await markAlert(db).execute({ id: alertId, status })
+  await markDelivery(db).execute({ id, status })
 }
+
+const ID = sql.placeholder('id')
+const STATUS = { status: sql`${sql.placeholder('status')}` }
+
+const findDelivery = prepared('delivery', (db) =>
+  db
+    .select({
+      delivery: deliveries,
+      clientId: coordinators.clientId,
+      coordinatorId: coordinators.id,
+      phone: coordinators.phone,
+      phoneConfirmed: coordinators.phoneConfirmed,
+      pushAddress: sessions.pushAddress,
+      acknowledgedAt: incidents.acknowledgedAt,
+      clearedAt: incidents.clearedAt,
+    })
+    .from(deliveries)
+    .innerJoin(alerts, eq(alerts.id, deliveries.alertId))
+    .innerJoin(incidents, alertToIncident)
+    .innerJoin(coordinators, alertToCoordinator)
+    .leftJoin(accounts, isLinked)
+    .leftJoin(
+      sessions,
+      and(eq(sessions.id, deliveries.sessionId), eq(sessions.accountId, accounts.id))
+    )
+    .where(eq(deliveries.id, ID))
+)
+
+const markAlert = prepared('mark alert', (db) =>
+  db
+    .update(alerts)
+    .set(STATUS)
+    .where(and(eq(alerts.id, ID), inArray(alerts.status, ['queued', 'failed'])))
+)
+
+const markDelivery = prepared('mark delivery', (db) =>
+  db
+    .update(deliveries)
+    .set(STATUS)
+    .where(and(eq(deliveries.id, ID), ne(deliveries.status, 'sent')))
+)

@@ -10,7 +10,7 @@ import type { Job } from '../jobs/queue'
 import { addMs, DAY } from '../time'
 import { dispatch, planDeliveries, repeatJob } from './dispatch'
 import { listRecipients, type Recipient } from './recipients'
-import { describeIncident, listIncidents } from './status'
+import { describeIncident, findIncident, listIncidents } from './status'
 import { postedMessage } from './wording'
 
 export async function raisePosted(
@@ -36,7 +36,7 @@ export async function raisePosted(
     return raised
   }
 
-  const [known] = await tx.select().from(incidents).where(isIncident(client.id, id))
+  const known = await findIncident(tx, client.id, id)
   if (!known) throw noCoordinator()
   if (known.fromHold && isOpen(known) && isUrgent(known.kind) && isUrgent(details.kind)) {
     const news = {

@@ -8,6 +8,7 @@ import type { Services } from '../services'
 import { dispatch, planDeliveries, repeatJob } from './dispatch'
 import { isOpen, notAmong, tell } from './raise'
 import { listRecipients } from './recipients'
+import { findIncident } from './status'
 import { MAX_REPEATS, repeatMessage } from './wording'
 
 export async function repeatAlert(
@@ -16,7 +17,7 @@ export async function repeatAlert(
 ): Promise<void> {
   await withClient(services, clientId, async (change) => {
     const { tx, now } = change
-    const [incident] = await tx.select().from(incidents).where(isIncident(clientId, incidentId))
+    const incident = await findIncident(tx, clientId, incidentId)
     if (!incident || !isOpen(incident) || incident.repeats >= round) return
     await tx.update(incidents).set({ repeats: round }).where(isIncident(clientId, incidentId))
 

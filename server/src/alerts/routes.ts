@@ -1,7 +1,5 @@
 import { alertRequest, heldAlertsRequest } from '@clementine/contract/alerts'
 import { Router } from 'express'
-import { isIncident } from '../db/joins'
-import { incidents } from '../db/schema'
 import { authenticateDevice } from '../devices/authenticate'
 import { withDevice } from '../devices/with-client'
 import { networkAddress, parse } from '../http/request'
@@ -9,6 +7,7 @@ import type { Services } from '../services'
 import { allowanceFor } from './allowances'
 import { replaceHeld } from './held'
 import { raisePosted } from './raise'
+import { findIncident } from './status'
 
 export function alertRoutes(services: Services): Router {
   const { db, limiter } = services
@@ -17,7 +16,7 @@ export function alertRoutes(services: Services): Router {
       const clientId = await authenticateDevice(services, request)
       const body = parse(alertRequest, request.body)
       // A retry sends nothing, so it costs nothing and is never refused.
-      const isNew = (await db.$count(incidents, isIncident(clientId, body.id))) === 0
+      const isNew = !(await findIncident(db, clientId, body.id))
       if (isNew) {
         await limiter.spend(allowanceFor('device', body.details.kind), clientId)
         await limiter.spend(allowanceFor('address', body.details.kind), networkAddress(request))

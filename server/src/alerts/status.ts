@@ -5,10 +5,11 @@ import type {
   DeviceStatus,
   Incident,
 } from '@clementine/contract/alerts'
-import { and, desc, eq, gt, inArray, ne, type SQL } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import { isLinked } from '../caregivers/links'
 import type { Queries } from '../db/connection'
+import { prepared } from '../db/prepared'
 import {
   accounts,
   alerts,
@@ -50,6 +51,15 @@ export async function readDeviceStatus(
       gt(incidents.createdAt, addMs(now, -7 * DAY))
     ),
   }
+}
+
+export async function findIncident(
+  db: Queries,
+  clientId: string,
+  id: string
+): Promise<IncidentRow | undefined> {
+  const [incident] = await selectIncident(db).execute({ clientId, id })
+  return incident
 }
 
 export async function listIncidents(
@@ -110,6 +120,18 @@ export function describeIncident(
 export function describeAlert({ incidentId: _, createdAt, ...alert }: AlertRow): Alert {
   return { ...alert, createdAt: createdAt.toISOString() }
 }
+
+const selectIncident = prepared('incident', (db) =>
+  db
+    .select()
+    .from(incidents)
+    .where(
+      and(
+        eq(incidents.clientId, sql.placeholder('clientId')),
+        eq(incidents.id, sql.placeholder('id'))
+      )
+    )
+)
 
 const BEST_FIRST = ['acknowledged', 'sent', 'queued', 'retrying', 'failed']
 

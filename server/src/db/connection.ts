@@ -25,5 +25,16 @@ export function connectDatabase(
   // Unheard, either event would end the process. The pool replaces the connection by itself.
   const onError = (err: Error): void => log.warn({ err }, 'database connection lost')
   pool.on('error', onError).on('connect', (connection) => connection.on('error', onError))
-  return drizzle(pool, { casing: 'snake_case' })
+  return drizzle(pool, OPTIONS)
 }
+
+/** Unlike Drizzle's own, it hands over the same object for a connection, which `prepared` relies on. */
+export async function transaction<T>(db: Database, work: (tx: Queries) => Promise<T>): Promise<T> {
+  const connection = await db.$client.connect()
+  const tx = byConnection.get(connection) ?? drizzle(connection, OPTIONS)
+  byConnection.set(connection, tx)
+  return tx.transaction(() => work(tx)).finally(() => connection.release())
+}
+
+const OPTIONS = { casing: 'snake_case' } as const
+const byConnection = new WeakMap<pg.PoolClient, Queries>()

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm'
-import type { Queries } from '../db/connection'
+import { eq, sql } from 'drizzle-orm'
+import { transaction, type Queries } from '../db/connection'
+import { prepared } from '../db/prepared'
 import { clients, type Client } from '../db/schema'
 import type { Services } from '../services'
 import { unknownDevice } from './authenticate'
@@ -16,12 +17,8 @@ export function withClient<T>(
   clientId: string,
   change: (scope: ClientChange) => Promise<T>
 ): Promise<{ value: T } | null> {
-  return db.transaction(async (tx) => {
-    const [client] = await tx
-      .select()
-      .from(clients)
-      .where(eq(clients.id, clientId))
-      .for('no key update')
+  return transaction(db, async (tx) => {
+    const [client] = await lockClient(tx).execute({ clientId })
     return client ? { value: await change({ tx, client, now: clock.now() }) } : null
   })
 }
@@ -36,3 +33,11 @@ export async function withDevice<T>(
   if (!done) throw unknownDevice()
   return done.value
 }
+
+const lockClient = prepared('lock client', (tx) =>
+  tx
+    .select()
+    .from(clients)
+    .where(eq(clients.id, sql.placeholder('clientId')))
+    .for('no key update')
+)

@@ -53,7 +53,7 @@ describe('the webhook gateway', () => {
   })
 
   test('gives up on a gateway that never answers', async () => {
-    await expect(sendThrough(() => undefined, 50)).rejects.toThrow(/timeout/)
+    await expect(sendThrough(() => undefined, 50)).rejects.toThrow(/aborted/)
   })
 })
 
