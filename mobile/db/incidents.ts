@@ -22,12 +22,13 @@ export async function findIncident(db: Queries, id: string): Promise<Incident | 
   return (await db.select().from(incidents).where(eq(incidents.id, id)))[0] ?? null
 }
 
+/** By when it happened, since a hold that ran out may be learned of days later. */
 export async function findLatestIncident(db: Queries, kind: AlertKind): Promise<Incident | null> {
   const rows = await db
     .select()
     .from(incidents)
     .where(eq(incidents.kind, kind))
-    .orderBy(desc(sql`rowid`))
+    .orderBy(desc(incidents.happenedAt))
     .limit(1)
   return rows[0] ?? null
 }

@@ -7,7 +7,7 @@ import type { CoordinatorLink, CoordinatorsRequest } from '@clementine/contract/
 import type { Care } from '../context'
 
 /** All that the server should know of the coordinators. `ended` are those whose link has ended. */
-export type Roster = { request: CoordinatorsRequest; ended: string[] }
+type Roster = { request: CoordinatorsRequest; ended: string[] }
 
 export async function readRoster(care: Care, db: Queries): Promise<Roster> {
   const all = await listCoordinators(db)

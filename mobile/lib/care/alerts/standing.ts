@@ -20,7 +20,7 @@ export type Standing = Wording & {
   coordinators: Coordinator[]
 }
 
-export type StuckHold = Wording & { id: string; dueAt: Date }
+type StuckHold = Wording & { id: string; dueAt: Date }
 
 /** Newest first. */
 export async function listStandings(

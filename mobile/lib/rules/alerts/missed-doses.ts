@@ -2,9 +2,9 @@ import { after, DAY } from '../local-time'
 
 type Unconfirmed = { scheduledAt: Date; missedAt: Date }
 
-export type DoseAlert = { at: Date; count: number; oneRound: boolean }
+type DoseAlert = { at: Date; count: number; oneRound: boolean }
 
-export type DoseAlertLimits = {
+type DoseAlertLimits = {
   /** Doses missed by then have been reported, or are not to be. */
   countAfter: Date
   /** Moments up to this one have been dealt with. */

@@ -85,6 +85,19 @@ describe('missed doses', () => {
     await phone.sleep(19 * HOUR)
     expect(phone.server.texts()).toMatchObject([{}, { cleared: false }])
   })
+
+  test('keep to one a day when an old false alarm comes to light with a real one', async () => {
+    const phone = await withDoses()
+    phone.server.fault = 'offline'
+    for (const hours of [1, 2, 2]) {
+      await phone.sleep(hours * HOUR)
+      await takeDueDose(phone)
+    }
+    await phone.sleep(26 * HOUR)
+    await phone.reconnect()
+    await phone.sleep(20 * HOUR)
+    expect(phone.server.texts()).toMatchObject([{ cleared: true }, { cleared: false }])
+  })
 })
 
 describe('silence', () => {
