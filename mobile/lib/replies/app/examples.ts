@@ -40,7 +40,7 @@ export const EXAMPLES = {
       'I read it back, then set your reminders.',
       'appointment add',
     ],
-    ['When is my next appointment?', 'I tell you what it is, and when.', 'appointment next'],
+    ['When is the dentist?', 'Or ask for your next appointment.', 'appointment next'],
     ['Move the dentist to Monday at ten', 'Your reminders move with it.', 'appointment move'],
     [
       'Cancel the dentist',
