@@ -3,18 +3,18 @@ import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { cn } from '@/components/ui/cn'
 import { ListGroup, ListRow } from '@/components/ui/list'
-import { Text } from '@/components/ui/text'
+import { Text, useTextScale } from '@/components/ui/text'
 import type { Appointment } from '@/db/schema/core'
 import { useCare } from '@/lib/hooks/use-services'
 import { capitalise } from '@/lib/rules/format'
-import { after } from '@/lib/rules/local-time'
+import { after, HOUR } from '@/lib/rules/local-time'
 import { EARLY_MS, isAnswered, isDue } from '@/lib/rules/medicines/dose-status'
 import type { Round } from '@/lib/rules/medicines/rounds'
 import type { TimelineEntry } from '@/lib/rules/medicines/timeline'
-import { describeRecord, fullName, sayWhen } from '@/lib/rules/medicines/wording'
+import { describeRecord, fullName, nameDoses, sayWhen } from '@/lib/rules/medicines/wording'
 import { router } from 'expo-router'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 type Shared = { now: Date; onChoose(doseIds: string[]): void }
@@ -25,6 +25,7 @@ export function Timeline({
   onChoose,
 }: Shared & { entries: TimelineEntry[] }): ReactNode {
   const region = useCare().region()
+  const roomy = useTextScale() < 1.5
   return (
     <View>
       {entries.map((entry) => {
@@ -43,7 +44,8 @@ export function Timeline({
               />
               <Text variant="heading">{when}</Text>
             </View>
-            <View className="ml-[7px] gap-3 border-l-2 border-border pb-5 pl-3 pt-2">
+            <View
+              className={cn('gap-3 border-border pb-5 pt-2', roomy && 'ml-[7px] border-l-2 pl-3')}>
               {'doses' in entry ? (
                 <RoundEntry round={entry} now={now} onChoose={onChoose} />
               ) : (
@@ -59,7 +61,23 @@ export function Timeline({
 
 function RoundEntry({ round, now, onChoose }: Shared & { round: Round }): ReactNode {
   const region = useCare().region()
+  const [unfolded, setUnfolded] = useState(false)
   const unanswered = round.doses.filter((dose) => !isAnswered(dose))
+  const isBehind =
+    round.at < after(now, -HOUR) && round.doses.every(({ status }) => status === 'taken')
+  // Otherwise a long morning round would push the evening's far down the screen.
+  if (isBehind && round.doses.length > 2 && !unfolded) {
+    return (
+      <ListGroup>
+        <ListRow
+          title={`${round.doses.length} medicines`}
+          detail={nameDoses(round.doses)}
+          onPress={() => setUnfolded(true)}>
+          <DoseChip dose={round.doses[0]} />
+        </ListRow>
+      </ListGroup>
+    )
+  }
   return (
     <>
       <ListGroup>

@@ -32,17 +32,18 @@ export async function reconcileNotifications(care: Care): Promise<void> {
 
 const lastRunOf = perCare(() => ({ basis: '', inFront: false }))
 
+// All at once, since each read queues behind every other routine's and the phone may be locked
+// a moment after an answer.
 async function readPlanRecords(care: Care): Promise<PlanRecords> {
-  const { proactive, checkinTime } = await readProfile(care.db)
-  const today = toLocal(care.now(), care.region().zone).date
-  return {
-    regimen: await readRegimen(care),
-    reminders: await listScheduledReminders(care.db),
-    checkIn: proactive
-      ? { time: checkinTime, doneToday: (await findCheckIn(care.db, today)) !== null }
-      : null,
-    alarms: await alarmTimes(care),
-  }
+  const [profile, regimen, reminders, checkedIn, alarms] = await Promise.all([
+    readProfile(care.db),
+    readRegimen(care),
+    listScheduledReminders(care.db),
+    findCheckIn(care.db, toLocal(care.now(), care.region().zone).date),
+    alarmTimes(care),
+  ])
+  const checkIn = { time: profile.checkinTime, doneToday: checkedIn !== null }
+  return { regimen, reminders, alarms, checkIn: profile.proactive ? checkIn : null }
 }
 
 async function applyPlan(

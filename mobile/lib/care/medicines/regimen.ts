@@ -17,10 +17,9 @@ import { perCare, type Care } from '../context'
 /** The regimen, brought up to date with the clock. While nothing changes it costs no query. */
 export async function readRegimen(care: Care): Promise<Regimen> {
   const cache = cacheOf(care)
-  const { held } = cache
-  if (held && isCurrent(care, held)) return held
-  // Transactions take turns, so any later write clears this only after it has been set.
-  return (cache.held = await care.db.atomically((tx) => settleRegimen(care, tx)))
+  if (cache.held && isCurrent(care, cache.held)) return cache.held
+  // Several routines and screens ask after each write, and one read serves them all.
+  return (cache.reading ??= readInto(care, cache))
 }
 
 /** The same, inside a transaction that goes on to change it. */
@@ -45,15 +44,26 @@ export async function writeRevision(care: Care, tx: Queries, revision: Revision)
 
 type Stored = Regimen & { setupFinishedAt: Date | null; readAt: Date }
 
+type Cache = { held: Stored | null; reading: Promise<Stored> | null }
+
 const SOURCES = ['medicines', 'dose_events', 'profiles']
 
 const cacheOf = perCare((care) => {
-  const cache: { held: Stored | null } = { held: null }
+  const cache: Cache = { held: null, reading: null }
   care.db.onChange((tables) => {
     if (SOURCES.some((name) => tables.has(name))) cache.held = null
   })
   return cache
 })
+
+// Transactions take turns, so a later write clears what was read only after it has been kept.
+async function readInto(care: Care, cache: Cache): Promise<Stored> {
+  try {
+    return (cache.held = await care.db.atomically((tx) => settleRegimen(care, tx)))
+  } finally {
+    cache.reading = null
+  }
+}
 
 // A clock that has been put back needs older doses than were read.
 function isCurrent(care: Care, held: Stored): boolean {

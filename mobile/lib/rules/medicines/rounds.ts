@@ -1,4 +1,5 @@
 import type { DoseEvent, Medicine } from '@/db/schema/medicines'
+import { MINUTE } from '../local-time'
 import { isDue, isOpen, missedAt, reminderTimes } from './dose-status'
 import { newDose, projectDates, type Dose, type Regimen } from './schedule'
 
@@ -17,10 +18,13 @@ export function withMedicines<D extends Dose>(doses: D[], medicines: Medicine[])
 }
 
 export function toRounds<D extends Dose>(doses: Named<D>[]): Round<D>[] {
-  return groupBy(doses, (dose) => +dose.scheduledAt).map(([at, group]) => ({
-    at: new Date(at),
-    doses: group,
-  }))
+  // A dose taken as needed is recorded to the second.
+  return groupBy(doses, ({ scheduledAt }) => +scheduledAt - (+scheduledAt % MINUTE)).map(
+    ([at, group]) => ({
+      at: new Date(at),
+      doses: group,
+    })
+  )
 }
 
 /** The earliest round that waits for an answer. Its key changes whenever a reminder comes due. */
