@@ -1,4 +1,5 @@
 import { ExactAlarmCard } from '@/components/medicines/exact-alarm-card'
+import { SpeechPackCard } from '@/components/voice/speech-pack-card'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { PermissionCard } from './permission-card'
@@ -8,6 +9,7 @@ export function PermissionList(): ReactNode {
     <View className="gap-3">
       <PermissionCard name="microphone" />
       <PermissionCard name="speech" />
+      <SpeechPackCard />
       <PermissionCard name="notifications" />
       <ExactAlarmCard />
       <PermissionCard name="camera" />

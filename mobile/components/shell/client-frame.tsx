@@ -7,8 +7,9 @@ import { goBack, ScreenExtras } from '@/components/ui/screen'
 import { VoiceDock } from '@/components/voice/voice-dock'
 import { useAwakeOnCharger } from '@/lib/hooks/use-awake-on-charger'
 import { useConversation } from '@/lib/hooks/use-services'
-import { router } from 'expo-router'
-import { useEffect, type ReactNode } from 'react'
+import type { Route } from '@/lib/intents/types'
+import { router, usePathname } from 'expo-router'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 /** What every client screen has: listening, Help, and the prompts that can appear over it. */
@@ -16,8 +17,13 @@ export function ClientFrame({ children }: { children: ReactNode }): ReactNode {
   const conversation = useConversation()
   const covered = useTopPrompt() !== null
   useAwakeOnCharger()
+  const watching = usePathname() === '/fall-watch'
+  // Leaving Fall watch stops the camera, so there only "open" and "go back" may do it.
+  const follow = useEffectEvent((screen: string, route: Route) => {
+    if (!watching || route === 'app') navigate(screen)
+  })
   useEffect(() => {
-    conversation.start(navigate)
+    conversation.start((screen, route) => follow(screen, route))
     return () => conversation.stop()
   }, [conversation])
 

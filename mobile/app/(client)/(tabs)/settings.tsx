@@ -11,11 +11,14 @@ import { AwayCard } from '@/components/safety/away-card'
 import { AboutCard } from '@/components/settings/about-card'
 import { AppearanceCard } from '@/components/settings/appearance-card'
 import { Screen } from '@/components/ui/screen'
+import { ListeningCard, VoiceCard } from '@/components/voice/voice-cards'
 import type { ReactNode } from 'react'
 
 export default function SettingsScreen(): ReactNode {
   return (
     <Screen kind="tab" title="Settings" subtitle="Each change is saved as you make it.">
+      <ListeningCard />
+      <VoiceCard />
       <AppearanceCard />
       <CoordinatorsCard />
       <AwayCard />
