@@ -117,6 +117,14 @@ test.each([
   expect(falls(hide(perform(FALLS.forwards), from, to))).toHaveLength(1)
 })
 
+test('a fall past the foot of the picture counts, though only its start is seen', () => {
+  const frames = perform(FALLS.backwards).map((frame) => {
+    const pose = frame.pose!.map(([x, y]): Keypoint => [x, y + 0.38, 1])
+    return { ...frame, pose: pose[5][1] < 0.98 ? pose : null }
+  })
+  expect(falls(frames)).toHaveLength(1)
+})
+
 test('leaving the room is not a fall', () => {
   expect(falls(hide(perform(EVERYDAY.walking, { heading: 270 }), 2000, Infinity))).toEqual([])
 })

@@ -42,6 +42,18 @@ describe.each([
     expect(look(withMark(170, 110)).pose).not.toBeNull()
   })
 
+  test('a pattern that was there all along is not taken for someone who has left', () => {
+    const { look, finder, model } = startCamera()
+    const rug = withMark(120, 140)
+    model.within = (x) => x > 128
+    look((x, y) => (x > 160 ? withMark(190, 90) : rug)(x, y))
+    finder.sees = false
+    expect(look(rug).pose).toBeNull()
+    model.within = () => true
+    expect(look(rug)).toMatchObject({ ran: ['finder', 'landmarks'], pose: null })
+    expect(look(rug).ran).toEqual(['finder'])
+  })
+
   test('movement away from a motionless figure starts a new search', () => {
     const { look } = startCamera()
     const coat = withMark(170, 110)
@@ -68,13 +80,14 @@ describe.each([
     expect([views[0], views[7]]).toEqual(['clear', 'frozen'])
   })
 
-  /** The finder reports hips in the middle of the picture, and the nose is the red mark. */
+  /** The finder reports hips in the middle of the picture, and every joint is at the red mark. */
   function startCamera({
     order = 'rgba',
     crown = [0, -50],
   }: { order?: Picture['order']; crown?: readonly number[] } = {}) {
     const tracker = createTracker()
     const finder = { sees: true }
+    const model = { within: (_x: number) => true }
     const sensor = { noisy: true }
     let frame = 0
 
@@ -85,14 +98,14 @@ describe.each([
       while (step.model) {
         ran.push(step.model)
         step = step.resume(
-          step.model === 'finder' ? find(finder.sees, crown) : markNose(step.input)
+          step.model === 'finder' ? find(finder.sees, crown) : markJoints(step.input, model.within)
         )
       }
       return { ...step.sighting, ran }
     }
 
     look(room)
-    return { look, finder, sensor }
+    return { look, finder, model, sensor }
   }
 })
 
@@ -120,12 +133,14 @@ function find(sees: boolean, crown: readonly number[]) {
   return [boxes, logits]
 }
 
-function markNose(input: Float32Array) {
+function markJoints(input: Float32Array, within: (x: number) => boolean) {
   const red: number[] = []
-  for (let at = 0; at < 256 * 256; at++) if (input[at * 3] - input[at * 3 + 2] > 0.9) red.push(at)
+  for (let at = 0; at < 256 * 256; at++)
+    if (input[at * 3] - input[at * 3 + 2] > 0.9 && within(at % 256)) red.push(at)
   const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length
   const landmarks = new Float32Array(195)
-  landmarks.set([mean(red.map((at) => at % 256)) + 0.5, mean(red.map((at) => at >> 8)) + 0.5])
+  const mark = [mean(red.map((at) => at % 256)) + 0.5, mean(red.map((at) => at >> 8)) + 0.5]
+  for (let joint = 0; joint < 33; joint++) landmarks.set(mark, joint * 5)
   landmarks.set([128, 128, 0, 0, 0, 128, 25.6], 33 * 5)
   return [Float32Array.of(red.length > 0 ? 1 : 0), landmarks]
 }

@@ -45,7 +45,9 @@ export function judgeDescent(history: Body[], vanished: boolean, limits: Limits)
     fast(landing, ['shoulders'], limits.collapseSpeed)
   )
   const crashed = Math.min(far, fast(landing, ['shoulders', 'hips'], limits.crashSpeed))
-  const fellFromView = Math.min(far, fast(landing, ['shoulders'], limits.vanishSpeed))
+  // Only the first half of a fall is seen when the floor is below the picture.
+  const farAsSeen = now.hips < torso / 2 ? grade(drop, limits.collapseDrop) : far
+  const fellFromView = Math.min(farAsSeen, fast(landing, ['shoulders'], limits.vanishSpeed))
   return {
     confidence: Math.max(
       lying && onFloor ? sank : 0,

@@ -12,7 +12,7 @@ export const LIMITS = {
   collapseSpeed: 1.4,
   /** The whole trunk in nearly free fall, which nobody does to sit down. */
   crashSpeed: 2.8,
-  vanishSpeed: 1.8,
+  vanishSpeed: 1.6,
   /** Shoulders above hips. */
   flatRise: 0.35,
   uprightRise: 0.65,

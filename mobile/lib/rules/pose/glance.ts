@@ -3,11 +3,11 @@ import type { Crop, Picture, View } from './types'
 /** The picture's brightness on a coarse grid, from 0 to 255. */
 export type Glance = number[]
 
-const GRID = 32
+export const GRID = 32
 const DARK_BELOW = 14
 const EDGE = 24
 const LEAST_EDGES = 8
-const CHANGE = 20
+export const CHANGE = 20
 const LEAST_CHANGES = 8
 
 export function glanceAt({ pixels, width, height, bytesPerRow }: Picture): Glance {

@@ -1,6 +1,7 @@
 import { drawCrop, INPUTS, wholePicture } from './crop'
 import { readFinder, readLandmarks } from './decode'
 import { glanceAt, isWithin, judgeView, movesOnlyOutside, type Glance } from './glance'
+import { isScenery, learnScenery, type Scenery } from './scenery'
 import type { Crop, Picture, Pose, PoseModel, Sighting, View } from './types'
 
 /**
@@ -21,6 +22,7 @@ export type Tracker = {
   searchedAt: number
   glance: Glance
   changedAt: number
+  scenery: Scenery
 }
 
 const FROZEN_AFTER_MS = 3000
@@ -50,8 +52,14 @@ function follow(tracker: Tracker, picture: Picture, crop: Crop | null, orElse: (
   if (!crop) return orElse()
   return ask(tracker, picture, 'landmarks', crop, (outputs) => {
     const found = readLandmarks(outputs, crop, picture)
+    const isRetry = tracker.lost && crop === tracker.crop
+    if (found && isRetry && isScenery(tracker.scenery, tracker.glance, found.pose)) {
+      tracker.crop = null
+      return orElse()
+    }
     tracker.lost = !found
     if (!found) return orElse()
+    tracker.scenery = learnScenery(tracker.scenery, tracker.glance, found.pose)
     tracker.crop = found.next
     tracker.seenAt = picture.t
     return finish(picture, 'clear', found.pose)
@@ -82,6 +90,7 @@ export function createTracker(): Tracker {
     searchedAt: -Infinity,
     glance: [],
     changedAt: -Infinity,
+    scenery: [],
   }
 }
 
