@@ -3,7 +3,7 @@ import type { Word } from './normalise'
 import { withDigits } from './numbers'
 import { consistsOf, template, without, type Template } from './template'
 
-export type Scale = 'pain' | 'mood'
+type Scale = 'pain' | 'mood'
 
 /** The one score that the words give, or null when they give none, several or one out of range. */
 export function readScore(words: Word[], scale: Scale): number | null {

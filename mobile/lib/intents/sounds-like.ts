@@ -1,6 +1,6 @@
 import { LONGEST_REQUEST, toLine, toWords, wordsBetween, type Word } from './normalise'
 
-export type SoundMatch = { name: string; exact: boolean }
+type SoundMatch = { name: string; exact: boolean }
 
 /**
  * The names that are in what was heard, best first. `exact` is false for one that only sounds

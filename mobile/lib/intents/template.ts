@@ -1,7 +1,7 @@
 import { toLine, wordsBetween, type Word } from './normalise'
 
 export type Slots = Partial<Record<string, Word[]>>
-export type Vocabulary = Record<string, string>
+type Vocabulary = Record<string, string>
 
 export type Template = {
   /** The slots, if the words are this phrasing and nothing else. */

@@ -9,7 +9,7 @@ export const SCORED_ROUTES = [
   'memory',
   'checkin',
 ] as const
-export type ScoredRoute = (typeof SCORED_ROUTES)[number]
+type ScoredRoute = (typeof SCORED_ROUTES)[number]
 
 /** One character a weight, route after route, so that loading them is no work at all. */
 export type Weights = string

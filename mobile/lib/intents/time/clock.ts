@@ -3,7 +3,7 @@ import type { PartOfDay } from '../types'
 import { pattern, type Form, type Scanner } from './scanner'
 
 /** `fixed` is an hour on the 24-hour clock. `shift` is the minutes of "past" or "to". */
-export type Clock = { hour: number; shift: number; fixed: boolean }
+type Clock = { hour: number; shift: number; fixed: boolean }
 
 /** Times that cannot be mistaken for part of a date. They are read before dates. */
 export function takeMarkedClock(scanner: Scanner): Clock | undefined {
