@@ -32,7 +32,7 @@ export const MAY_NOT_BE_A_CRY = say(
 /** Talk of these that fits no phrasing is more often half a request than a whole one. */
 export const CARE_TALK = say('<pills> | <drug> | <visit> | appointment | (take | taken | took) my')
 
-export const MAY_NAME_A_SENDER = say('(the (email | message) | reply) $')
+export const MAY_NAME_A_SENDER = say('the (email | message) $')
 export const WANTS_A_DAY = say('(on | have) $')
 export const MAY_BE_A_START = say(
   'what | read | what is today | what do i say | i did not (get | catch)'
