@@ -17,6 +17,7 @@ vi.mock('expo-notifications', () => ({
   AndroidNotificationVisibility: {},
   SchedulableTriggerInputTypes: { DATE: 'date', DAILY: 'daily', WEEKLY: 'weekly' },
   setNotificationHandler() {},
+  cancelScheduledNotificationAsync: async () => (native.requests = []),
   setNotificationChannelAsync: async (id: string) => native.channels.push(id),
   scheduleNotificationAsync: async (request: object) => (native.requests = [request]),
   getAllScheduledNotificationsAsync: async () => native.requests,
