@@ -83,9 +83,10 @@ export function createFallWatch(care: Care): FallWatch {
       camera.sightings++
       camera.silentMs = 0
       if (pose) camera.personAt = t
-      if (view !== 'frozen') camera.uselessMs = 0
       // Every picture counts as frozen until it first changes.
-      else if (camera.sightings < FIRST_SIGHTINGS) return
+      const tooSoonToTell = view === 'frozen' && camera.sightings < FIRST_SIGHTINGS
+      if (view !== 'frozen' || tooSoonToTell) camera.uselessMs = 0
+      if (tooSoonToTell) return
       const who = t - camera.personAt < GONE_AFTER_MS ? 'person' : 'nobody'
       state.setState({ sight: view === 'clear' ? who : view, pose, aspect })
     },

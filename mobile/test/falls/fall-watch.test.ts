@@ -48,6 +48,14 @@ test('a frozen camera is never watching, and is restarted', async () => {
   expect(watch.state.getState().attempt).toBe(1)
 })
 
+test('a slow start is not held against the first picture', async () => {
+  const { show, watch } = await startWatching()
+  await vi.advanceTimersByTimeAsync(20_800)
+  await show('frozen', 0.5)
+  await show('clear', 1)
+  expect(watch.state.getState()).toMatchObject({ sight: 'nobody', attempt: 0 })
+})
+
 test('a camera that never starts is given a minute', async () => {
   const { sight } = await startWatching()
   await vi.advanceTimersByTimeAsync(59_000)
