@@ -45,8 +45,8 @@ function estimatePoses(
   async function sendFrame(): Promise<void> {
     if (video.readyState < video.HAVE_CURRENT_DATA) return sendFrameIn(SHORTEST_FRAME_MS)
     if (video.paused) await video.play()
-    const message: FrameMessage = { t: performance.now(), bitmap: await createImageBitmap(video) }
-    worker.postMessage(message, [message.bitmap])
+    const message: FrameMessage = { t: performance.now(), frame: new VideoFrame(video) }
+    worker.postMessage(message, [message.frame])
   }
 
   worker.onmessage = ({ data: sighting }: MessageEvent<Sighting>) => {
