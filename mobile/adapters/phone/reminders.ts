@@ -54,7 +54,9 @@ export const reminderAdapters: ReminderAdapters = {
 // An open app shows and speaks its own reminders. The alarm rings too, as media may be muted.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
-    const rings = kindOf(request) === 'alarm'
+    const kind = kindOf(request)
+    // One with no kind is a caregiver's push, which nothing else would show.
+    const rings = kind === 'alarm' || kind === null
     return {
       shouldShowBanner: rings,
       shouldShowList: rings,
