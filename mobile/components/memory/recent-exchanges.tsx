@@ -1,8 +1,8 @@
 import { Text } from '@/components/ui/text'
+import { caption } from '@/components/voice/caption'
 import { listMessages } from '@/db/messages'
 import { messages } from '@/db/schema/memory'
 import { useRecords } from '@/lib/hooks/use-records'
-import { useConversation } from '@/lib/hooks/use-services'
 import { groupExchanges } from '@/lib/rules/memory/exchanges'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -14,11 +14,9 @@ export function RecentExchanges(): ReactNode {
   const { data = [] } = useRecords(['recent-exchanges'], [messages], ({ db }) =>
     listMessages(db, SHOWN * 2)
   )
-  // Until the turn is over, the talk panel shows the reply as its caption.
-  const caption = useStore(useConversation().state, ({ phase, said }) =>
-    phase === 'idle' ? null : said
-  )
-  const captioned = data[0]?.role === 'assistant' && data[0].text === caption
+  // The talk panel shows the latest reply as its caption, but not its sources.
+  const shownAbove = useStore(caption)
+  const captioned = data[0]?.role === 'assistant' && data[0].text === shownAbove && !data[0].sources
   const exchanges = groupExchanges(data.slice(captioned ? 1 : 0)).slice(0, SHOWN)
   if (exchanges.length === 0) return null
 

@@ -2,14 +2,17 @@ import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { useConversationState } from '@/lib/hooks/use-conversation-state'
 import { useConversation } from '@/lib/hooks/use-services'
+import { useIsFocused } from 'expo-router'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Square from 'lucide-react-native/icons/square'
-import { useState, type ReactNode } from 'react'
+import { useLayoutEffect, useState, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
+import { caption } from './caption'
 import { Halo } from './halo'
 import { TalkButton } from './talk-button'
 import { TypeBox } from './type-box'
 import { UnderPrompts } from './under-prompts'
+import { useLatestReply } from './use-latest-reply'
 import { useTalkWords } from './use-talk-words'
 import { HearingNotice, SpeakingNotice } from './voice-notices'
 
@@ -18,6 +21,7 @@ export function TalkPanel(): ReactNode {
   const phase = useConversationState('phase')
   const deaf = useConversationState('deafBecause') !== null
   const { word, hint } = useTalkWords()
+  const focused = useIsFocused()
   const [typing, setTyping] = useState(false)
   return (
     <View className="gap-3">
@@ -55,7 +59,7 @@ export function TalkPanel(): ReactNode {
           />
         )}
       </UnderPrompts>
-      {phase !== 'idle' && <LiveWords />}
+      {focused && <LiveWords linger={deaf || typing} />}
       {deaf && phase === 'speaking' && (
         <Button
           variant="outline"
@@ -75,18 +79,27 @@ const BUTTON = 160
 // A phone's screen reader would say "Listening" into the open microphone.
 const LIVE = Platform.OS === 'web' ? 'polite' : 'off'
 
-function LiveWords(): ReactNode {
-  const listening = useConversationState('phase') === 'listening'
+// With a keyboard open, the exchanges further down are out of sight, so the reply may `linger`.
+function LiveWords({ linger }: { linger: boolean }): ReactNode {
+  const phase = useConversationState('phase')
   const heard = useConversationState('heard')
-  const said = useConversationState('said')
+  const { reply, live } = useLatestReply()
+  const shown = phase !== 'idle' || linger || live === 'polite'
+  useLayoutEffect(() => {
+    caption.setState(shown ? reply : '', true)
+    return () => caption.setState('', true)
+  }, [shown, reply])
+  if (!shown) return null
   return (
     <>
-      {said ? (
+      {reply ? (
         <View className="rounded-lg border-2 border-primary bg-card p-4">
-          <Text variant="large">{said}</Text>
+          <Text variant="large" aria-live={live}>
+            {reply}
+          </Text>
         </View>
       ) : null}
-      {heard && (listening || !said) ? (
+      {heard && (phase === 'listening' || !reply) ? (
         <View className="self-end rounded-lg bg-accent px-4 py-3">
           <Text variant="large" color="accent-foreground">
             {heard}
