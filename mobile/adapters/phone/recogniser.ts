@@ -1,4 +1,5 @@
 import {
+  CRIES,
   WAKE_PHRASE,
   type Recogniser,
   type RecogniserEvents,
@@ -19,6 +20,7 @@ export const recogniser: Recogniser = {
       : null,
 }
 
+const ALWAYS_FAVOURED = [WAKE_PHRASE, ...CRIES]
 const USUAL_LANGUAGE = 'en-US'
 const FIRST_OFFLINE_ANDROID = 33
 const REPORT_MS = 100
@@ -49,7 +51,7 @@ function open(events: RecogniserEvents): Recognition {
   const transcript = createTranscript()
   const openedAt = performance.now()
   const now = (): number => performance.now() - openedAt
-  let phrases = [WAKE_PHRASE]
+  let phrases = ALWAYS_FAVOURED
   let runningSince: number | null = null
   let forgottenUpTo = 0
   let closed = false
@@ -108,10 +110,10 @@ function open(events: RecogniserEvents): Recognition {
       transcript.forget()
     },
     favour(answers) {
-      const before = phrases.join()
-      phrases = [WAKE_PHRASE, ...answers.map(({ phrase }) => phrase)]
       // They can only be given at the start of a run. Losing old ones is not worth a gap.
-      if (runningSince === null || answers.length === 0 || phrases.join() === before) return
+      if (answers.every(({ phrase }) => phrases.includes(phrase))) return
+      phrases = [...ALWAYS_FAVOURED, ...answers.map(({ phrase }) => phrase)]
+      if (runningSince === null) return
       halt()
       void run()
     },

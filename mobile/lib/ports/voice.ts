@@ -73,3 +73,6 @@ export type Speech = {
 export type Resemblance = { phrase: string; match: 'sure' | 'likely' | 'tied' }
 
 export const WAKE_PHRASE = 'Hey Clementine'
+
+/** Favoured when no answer is expected, since a few words alone are easily misheard. */
+export const CRIES: string[] = ['help', 'help me', 'I need help', "I've fallen", "I can't breathe"]

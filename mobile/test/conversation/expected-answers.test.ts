@@ -13,6 +13,8 @@ test.each([
   ['send', "Can't send.", 'send', 'sure', null],
   ['fall', "I'm okay.", "I'm not OK", 'tied', null],
   ['fall', "I'm not okay.", "I'm OK", 'sure', 'help'],
+  ['text', 'Held me.', 'help me', 'sure', 'help'],
+  ['text', 'Hello.', 'help', 'likely', null],
   ['pain', 'Saving.', 'seven', 'likely', 7],
   ['pain', 'Ten.', 'seven', 'tied', null],
   ['pain', 'Stop.', 'six', 'likely', null],

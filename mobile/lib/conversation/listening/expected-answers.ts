@@ -1,14 +1,15 @@
 import { understand } from '@/lib/intents'
 import { answerPhrases, readAnswer } from '@/lib/intents/answers'
 import type { Expecting, WordsContext } from '@/lib/intents/types'
-import type { ExpectedAnswer, Speech } from '@/lib/ports/voice'
+import { CRIES, type ExpectedAnswer, type Speech } from '@/lib/ports/voice'
 import { wordsOf } from './own-voice'
 
-export function expectedAnswers(kind: Expecting, more: string[] = []): ExpectedAnswer[] {
-  return [...answerPhrases(kind), ...more].map((phrase) => ({
+export function expectedAnswers(kind: Expecting = 'text', more: string[] = []): ExpectedAnswer[] {
+  const answers = [...answerPhrases(kind), ...more].map((phrase) => ({
     phrase,
     meaning: String(readAnswer(phrase, kind) ?? phrase),
   }))
+  return answers.length > 0 ? answers : CRIES.map((phrase) => ({ phrase, meaning: 'help' }))
 }
 
 export type Heard = {
@@ -21,10 +22,10 @@ export type Heard = {
 /** Weighs the transcript against the expected answer that the sound was most like. */
 export function weighAnswer(
   { text, resembles }: Pick<Speech, 'text' | 'resembles'>,
-  kind: Expecting | null,
+  kind: Expecting,
   context: () => WordsContext
 ): Heard {
-  if (!resembles || !kind) return { text }
+  if (!resembles) return { text }
   const written = readAnswer(text, kind)
   const sounded = readAnswer(resembles.phrase, kind)
   const onScale = typeof sounded === 'number'

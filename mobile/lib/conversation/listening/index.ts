@@ -68,7 +68,7 @@ export function createListening(care: Care, later: Later, events: ListeningEvent
   function passOnExpectation(): void {
     const { expect } = focus
     open?.listener.expect(expect?.kind ?? null)
-    open?.recognition.favour(expect ? expectedAnswers(expect.kind, expect.phrases) : [])
+    open?.recognition.favour(expectedAnswers(expect?.kind, expect?.phrases))
   }
 
   async function readRecords(): Promise<void> {

@@ -81,7 +81,9 @@ export function createListener(surroundings: Surroundings, events: ListenerEvent
       if (woken) events.onWakeAlone()
     } else if (stretch.finishAt !== null || quiet >= patienceFor(heard, speech)) {
       if (via === 'called') pace.noteTurn(stretch.longestPause)
-      deliver(speech, { text, via, doubtful })
+      // A cry that only the sound suggests gets the longer "Are you OK?".
+      const guessedCry = heard.guessed && isCryForHelp(text, 'overheard')
+      deliver(speech, { text, via: guessedCry ? 'overheard' : via, doubtful })
     }
   }
 
@@ -144,11 +146,12 @@ export function createListener(surroundings: Surroundings, events: ListenerEvent
       } else if (speech.startedAt < own.until()) {
         hearOverOwnVoice(speech, quiet, said)
       } else {
-        const heard = attention ? weighAnswer(speech, expecting, context) : speech
-        if (echo.isLateEcho({ ...speech, text: heard.text }, said, own.until())) {
+        const heard = weighAnswer(speech, expecting ?? 'text', context)
+        const weighed = { ...speech, text: heard.text }
+        if (echo.isLateEcho(weighed, said, own.until())) {
           if (quiet >= PAUSE_MS) forget(speech.endedAt)
         } else if (attention) hearAddressed(speech, quiet, heard)
-        else overhear(speech, quiet)
+        else overhear(weighed, quiet)
       }
     },
     attend(next) {
