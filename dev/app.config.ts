@@ -1,3 +1,4 @@
 import 'tsx/cjs'
+import { configFor } from '../mobile/app.config'
 
-export { default } from '../mobile/app.config'
+export default configFor('development')

@@ -1,7 +1,12 @@
 import type { ExpoConfig } from 'expo/config'
 
 export default function appConfig(): ExpoConfig {
-  const variant = VARIANTS[process.env.APP_VARIANT ?? 'production']
+  const config = configFor(process.env.APP_VARIANT || 'production')
+  return { ...config, plugins: [...config.plugins, plugin('release-build')] }
+}
+
+export function configFor(variantName: string): ExpoConfig & Required<Pick<ExpoConfig, 'plugins'>> {
+  const variant = VARIANTS[variantName]
   if (!variant) throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}`)
   return {
     name: variant.name,
@@ -23,6 +28,13 @@ export default function appConfig(): ExpoConfig {
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: asset('images/adaptive-icon.png'), backgroundColor: PAPER },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+      // Expo's template and libraries ask for these, for features that the app does not use.
+      blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
     },
     web: { bundler: 'metro', output: 'single', favicon: asset('images/favicon.png') },
     plugins: [
@@ -31,7 +43,9 @@ export default function appConfig(): ExpoConfig {
       'expo-localization',
       'expo-background-task',
       '@react-native-community/datetimepicker',
-      'expo-router',
+      ['expo-router', { sitemap: false }],
+      plugin('no-backups'),
+      plugin('push-on-request'),
       // VisionCamera's pixel buffers need Android 8.
       ['expo-build-properties', { android: { minSdkVersion: 26 } }],
       ['expo-sqlite', { useSQLCipher: true }],
@@ -99,4 +113,8 @@ const MICROPHONE = 'Clementine listens so that you can talk to her. Your voice s
 // Through the parent folder, so that the same path works from the dev workspace.
 function asset(name: string): string {
   return `../mobile/assets/${name}`
+}
+
+function plugin(name: string): string {
+  return `../mobile/plugins/${name}.ts`
 }

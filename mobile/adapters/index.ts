@@ -10,6 +10,7 @@ import { safetyAdapters } from './phone/safety'
 import { voiceAdapters } from './phone/voice'
 
 export function realAdapters(serverUrl: string): Adapters {
+  if (!serverUrl) throw new Error('This build has no EXPO_PUBLIC_SERVER_URL, so it cannot alert')
   return {
     ...deviceAdapters,
     ...backendAdapters(serverUrl, deviceAdapters.secrets),
