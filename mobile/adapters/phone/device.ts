@@ -1,18 +1,19 @@
 import type { DeviceAdapters } from '@/lib/ports/device'
 import { device } from '../common/device'
 import { power } from '../common/power'
-import { preferences } from '../common/preferences'
+import { preferences, storageUnder } from '../common/preferences'
 import { background } from './background'
 import { calendar } from './calendar'
+import { chunkedStore } from './chunked-store'
 import { database } from './database'
+import { keychain } from './keychain'
 import { permissions } from './permissions'
-import { secrets } from './secrets'
 
 export const deviceAdapters: DeviceAdapters = {
   device,
   database,
   preferences,
-  secrets,
+  secrets: chunkedStore(keychain, storageUnder('keychain.')),
   permissions,
   power,
   calendar,

@@ -24,8 +24,32 @@ test('values of any length come back whole, in pieces that the keychain takes, a
   )
 })
 
-test('what an earlier install left in the keychain is not used', async () => {
+test('what an earlier install left in the keychain is removed, not used', async () => {
   const keychain = memoryStore()
   await chunkedStore(keychain, memoryStore()).set('token', 'old')
   expect(await chunkedStore(keychain, memoryStore()).get('token')).toBeNull()
+  expect(await keychain.keys()).toEqual([])
+})
+
+test('reads and writes that overlap each see a whole value', async () => {
+  const store = chunkedStore(memoryStore(), memoryStore())
+  const values = ['a'.repeat(1200), 'b'.repeat(600), 'c'.repeat(1800)]
+  const reads = values.map((value) => {
+    void store.set('token', value)
+    return store.get('token')
+  })
+  expect(await Promise.all(reads)).toEqual(values)
+})
+
+test.each([0, 1, 2, 3])('a crash after %i writes keeps the old value only', async (writes) => {
+  const [keychain, index] = [memoryStore(), memoryStore()]
+  await chunkedStore(keychain, index).set('token', 'old')
+  const before = await keychain.keys()
+  const set: typeof keychain.set = (key, value) =>
+    writes-- > 0 ? keychain.set(key, value) : Promise.reject(new Error('crash'))
+  await expect(
+    chunkedStore({ ...keychain, set }, index).set('token', 'n'.repeat(1200))
+  ).rejects.toThrow()
+  expect(await chunkedStore(keychain, index).get('token')).toBe('old')
+  expect(await keychain.keys()).toEqual(before)
 })
