@@ -39,10 +39,16 @@ test(
     await exchange('no', 'no note')
 
     // A slow machine must not use up the five seconds in which help can be cancelled.
-    await page.clock.setFixedTime(await app.now())
+    const askedAt = await app.now()
+    await page.clock.setFixedTime(askedAt)
     await exchange('wake-help', /cancel/)
     await expect(page.getByRole('alertdialog')).toBeVisible()
+    const heldKinds = async () => (await backend.dump()).held_alerts?.map(({ kind }) => kind) ?? []
+    await expect.poll(heldKinds).toContain('help')
     await exchange('cancel', 'All right.')
+    await page.clock.setSystemTime(askedAt)
+    await page.clock.resume()
+    await expect.poll(heldKinds).not.toContain('help')
     await expect(page.getByRole('alertdialog')).toBeHidden()
     await backend.setTime(new Date('2027-01-07T08:30:00-05:00'))
     expect(backend.gateway.texts().filter(({ kind }) => kind === 'help')).toEqual([])
