@@ -4,6 +4,7 @@ import { toLocal } from '@/lib/rules/local-time'
 import type { MedicineDetails } from '@/lib/rules/medicines/medicine-form'
 import { dayLimitOf, reviseDoses } from '@/lib/rules/medicines/revise'
 import { pillsLeft } from '@/lib/rules/medicines/supply'
+import { storedThrough } from '@/lib/rules/medicines/too-soon'
 import type { Care } from '../context'
 import { settleRegimen, writeRevision } from './regimen'
 
@@ -51,8 +52,9 @@ function changeMedicine(care: Care, id: string, change: Partial<Medicine>): Prom
     const now = care.now()
     const { zone } = care.region()
     const saved = { ...change, savedAt: now, dayLimit: dayLimitOf(before, toLocal(now, zone).date) }
-    await updateMedicine(tx, id, saved)
-    const edit = { before, after: { ...before, ...saved } }
+    const generatedThrough = storedThrough({ ...before, ...saved }, doses, zone)
+    await updateMedicine(tx, id, { ...saved, generatedThrough })
+    const edit = { before, after: { ...before, ...saved, generatedThrough } }
     await writeRevision(care, tx, reviseDoses(edit, doses, now, zone))
   })
 }

@@ -2,9 +2,9 @@ import type { Medicine } from '@/db/schema/medicines'
 import type { Care } from '@/lib/care/context'
 import { readRegimen } from '@/lib/care/medicines/regimen'
 import { formatDay, formatList, formatMoment, formatTime } from '@/lib/rules/format'
-import { toLocal } from '@/lib/rules/local-time'
+import { addDays, toLocal } from '@/lib/rules/local-time'
 import { nextRound } from '@/lib/rules/medicines/rounds'
-import { timesOn, type Regimen } from '@/lib/rules/medicines/schedule'
+import { doseDates, timesOn, type Regimen } from '@/lib/rules/medicines/schedule'
 import { spokenDose } from '@/lib/rules/medicines/spoken-dose'
 import { describeSchedule } from '@/lib/rules/medicines/wording'
 
@@ -38,7 +38,17 @@ export function describeNextReminder(
   const heldBack = timesOn(medicine, local.date)
     .filter((time) => time > local.time && !today.some((dose) => dose.time === time))
     .map((time) => formatTime(time, region))
-  const reminder = `The next reminder is ${formatMoment(next.at, now, region)}.`
+  const [following] = doseDates(medicine, addDays(local.date, 1), 1)
+  const isLeftOut =
+    following <= medicine.generatedThrough &&
+    !doses.some(
+      ({ medicineId, date, time }) =>
+        medicineId === medicine.id && date === following && time === medicine.times[0]
+    )
+  const leftOut = isLeftOut
+    ? ` I have left out ${formatDay(following, now, region)} at ${formatTime(medicine.times[0], region)}, which is too soon after the last dose.`
+    : ''
+  const reminder = `The next reminder is ${formatMoment(next.at, now, region)}.${leftOut}`
   return heldBack.length > 0
     ? `${reminder} There is none at ${formatList(heldBack, 'or')} today, because a change never adds a dose to the day.`
     : reminder

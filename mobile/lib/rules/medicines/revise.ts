@@ -2,6 +2,7 @@ import type { DoseEvent, Medicine } from '@/db/schema/medicines'
 import { addDays, toLocal, type LocalDate } from '../local-time'
 import { isDue, isOpen } from './dose-status'
 import { newDose, timesOn, type Dose } from './schedule'
+import { comesTooSoon } from './too-soon'
 
 export type Revision = { added: Dose[]; changed: DoseEvent[]; removed: DoseEvent[] }
 
@@ -24,7 +25,7 @@ export function reviseDoses(edit: Edit, stored: DoseEvent[], now: Date, zone: st
   for (const date of dates) {
     const doses = own.filter((dose) => dose.date === date)
     const { added, removed } = reviseDay(edit, date, doses, now, zone)
-    revision.added.push(...added)
+    revision.added.push(...added.filter((dose) => !comesTooSoon(dose, edit.after, own, zone)))
     revision.removed.push(...removed)
   }
   revision.changed = own
