@@ -35,7 +35,10 @@ export function formatPhone(number: string, country: string): string {
 
 /** The number for an ambulance. Mobile networks also route 112 in most other places. */
 export function emergencyNumber(country: string): string {
-  return Object.keys(EMERGENCY).find((number) => EMERGENCY[number].includes(country)) ?? '112'
+  return (
+    Object.keys(EMERGENCY).find((number) => EMERGENCY[number].split(/\s+/).includes(country)) ??
+    '112'
+  )
 }
 
 const ABROAD = 'Please check it. For another country, start with + and its code.'
@@ -45,36 +48,19 @@ const PROBLEMS: Record<string, string | undefined> = {
   TOO_LONG: 'That number is too long.',
 }
 
-const EMERGENCY: Record<string, string[]> = {
-  '911': [
-    'US',
-    'CA',
-    'MX',
-    'PR',
-    'GU',
-    'VI',
-    'AS',
-    'MP',
-    'PH',
-    'AR',
-    'CR',
-    'DO',
-    'EC',
-    'PA',
-    'UY',
-    'JO',
-    'BM',
-    'KY',
-  ],
-  '999': ['GB', 'IE', 'GG', 'JE', 'IM', 'HK', 'MY', 'BD', 'KE', 'QA', 'BH'],
-  '119': ['JP', 'KR', 'TW'],
-  '000': ['AU'],
-  '111': ['NZ'],
-  '995': ['SG'],
-  '998': ['AE'],
-  '120': ['CN'],
-  '192': ['BR'],
-  '101': ['IL'],
+// Each is an emergency number of its regions in libphonenumber's short number metadata.
+const EMERGENCY: Record<string, string> = {
+  '911': `US CA MX PR GU VI AS MP PH AR CR DO EC PA UY JO BM KY AC AG AI AW BS BZ DM FJ FM GD KN LC LR
+    MH MS PW PY SH SV TC TO TV VC VG WS`,
+  '999': 'GB IE GG JE IM HK MY BD KE QA BH FK MO NU SB SC SD SL SS SZ UG',
+  '119': 'JP KR TW',
+  '000': 'AU',
+  '111': 'NZ',
+  '995': 'SG',
+  '998': 'AE',
+  '120': 'CN',
+  '192': 'BR',
+  '101': 'IL',
 }
 
 // A mobile's usual length is enough, or a range opened since this version was built would be refused.

@@ -78,3 +78,7 @@ test('the emergency number follows the region', () => {
     '112',
   ])
 })
+
+test('a region where 112 is not listed has its own emergency number', () => {
+  expect(['BS', 'FJ', 'UG', ''].map(emergencyNumber)).toEqual(['911', '911', '999', '112'])
+})
