@@ -1,6 +1,6 @@
 import { listCoordinators } from '@/db/coordinators'
 import type { Queries } from '@/db/connection'
-import { findIncident, listIncidents } from '@/db/incidents'
+import { findIncident, listIncidents, updateIncident } from '@/db/incidents'
 import type { Incident } from '@/db/schema/alerts'
 import { CANCEL_HELP_MS, isAlarming, isAskedFor } from '@/lib/rules/alerts/incident'
 import { after, MINUTE, SECOND } from '@/lib/rules/local-time'
@@ -45,7 +45,7 @@ export function startCancelWindow(care: Care, id: string): Promise<void> {
 
 /** "Cancel" or "I'm OK" to one countdown. An earlier alert stands. */
 export async function cancelAlert(care: Care, id: string): Promise<void> {
-  await withIncident(care, id, clearIncident)
+  await withIncident(care, id, (tx, incident) => callOff(care, tx, incident))
   overtake(care)
 }
 
@@ -54,7 +54,7 @@ export async function declareAllWell(care: Care, id: string): Promise<void> {
   await care.db.atomically(async (tx) => {
     for (const incident of await listIncidents(tx)) {
       const open = isUrgent(incident.kind) && (!incident.dismissed || incident.stage === 'queued')
-      if (open || incident.id === id) await clearIncident(tx, incident)
+      if (open || incident.id === id) await callOff(care, tx, incident)
     }
   })
   overtake(care)
@@ -84,6 +84,12 @@ function isJustAsked(incident: Incident, now: Date): boolean {
   const asked = isAskedFor(incident) || (details.kind === 'fall' && details.askedForHelp === true)
   const underWay = stage !== 'dropped' && status !== 'acknowledged' && !allClear
   return asked && underWay && Math.abs(+now - +dueAt) < JUST_ASKED_MS
+}
+
+async function callOff(care: Care, tx: Queries, incident: Incident): Promise<void> {
+  await clearIncident(tx, incident)
+  // A post may still be on its way, however old the alert. It is watched for from this time on.
+  if (incident.stage === 'queued') await updateIncident(tx, incident.id, { dueAt: care.now() })
 }
 
 async function skipCountdown(care: Care, tx: Queries, incident: Incident): Promise<void> {

@@ -24,6 +24,8 @@ export async function updateServer(care: Care): Promise<Date[]> {
   const signal = untilOvertaken(care)
   const filing = await planFiling(care)
   const about = [await readRoster(care, care.db), filing.held, filing.allClear]
+  // Overtaken while planning: this must not count as a try, or the urgent news would wait its turn.
+  if (signal.aborted) return updateServer(care)
   const everyMs = filing.pressing ? PRESSING_RETRY_MS : RETRY_MS
 
   const next = await paced(care, { name: 'server', everyMs, about }, async () => {

@@ -1,7 +1,7 @@
 import { readAlertState } from '@/db/alert-state'
 import type { Queries } from '@/db/connection'
 import { listCoordinators } from '@/db/coordinators'
-import { findLatestIncident } from '@/db/incidents'
+import { findIncident, findLatestIncident } from '@/db/incidents'
 import { readProfile } from '@/db/profiles'
 import type { AlertState, Coordinator, Hold, Incident } from '@/db/schema/alerts'
 import type { Profile } from '@/db/schema/core'
@@ -17,10 +17,11 @@ export type ComingAlert = { hold: Hold; details: AlertDetails }
 /** The next dose alert and the next silence alert if the client does nothing. Either may be overdue. */
 export async function comingAlerts(care: Care): Promise<ComingAlert[]> {
   // One snapshot, or an alert raised between two reads would be planned again under a new id.
-  const facts = await care.db.atomically((tx) => readFacts(tx, care.now()))
-  return [await comingDoseAlert(care, facts), comingSilence(care, facts)].filter(
-    (alert) => alert !== null
-  )
+  const [facts, silence] = await care.db.atomically(async (tx) => {
+    const read = await readFacts(tx, care.now())
+    return [read, await comingSilence(care, tx, read)] as const
+  })
+  return [await comingDoseAlert(care, facts), silence].filter((alert) => alert !== null)
 }
 
 /** Whether the client has done something since `filed` that puts it off or ends it. */
@@ -78,14 +79,23 @@ async function comingDoseAlert(care: Care, facts: Facts): Promise<ComingAlert | 
   return { hold: { id, kind, dueMs: +at, oneRound }, details: { kind, count, oneRound } }
 }
 
-function comingSilence(care: Care, facts: Facts): ComingAlert | null {
+async function comingSilence(care: Care, tx: Queries, facts: Facts): Promise<ComingAlert | null> {
   const { profile, state, coordinators, lastSilence: last } = facts
   if (!coordinators.some(({ alertSilence }) => alertSilence) || last?.stage === 'queued')
     return null
-  const reportedTo = latest(last?.happenedAt, last?.dueAt, last?.acceptedAt)
-  const { date, at } = nextSilence(profile, state.lastSeenAt, reportedTo, care.region().zone)
+  let reportedTo = last?.allClear
+    ? latest()
+    : latest(last?.happenedAt, last?.dueAt, last?.acceptedAt)
   const kind = 'silence'
-  return { hold: { id: `${kind}:${date}`, kind, dueMs: +at }, details: { kind } }
+  // After a change of clock or zone, a day's id may have been used, and an id is only sent once.
+  for (let takenBack = 0; ;) {
+    const { date, at } = nextSilence(profile, state.lastSeenAt, reportedTo, care.region().zone)
+    const id = takenBack > 0 ? `${kind}:${date}:${takenBack}` : `${kind}:${date}`
+    const used = await findIncident(tx, id)
+    if (!used) return { hold: { id, kind, dueMs: +at }, details: { kind } }
+    takenBack = used.allClear ? takenBack + 1 : 0
+    if (!used.allClear) reportedTo = at
+  }
 }
 
 function latest(...moments: (Date | null | undefined)[]): Date {

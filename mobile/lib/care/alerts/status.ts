@@ -4,7 +4,7 @@ import { listIncidents } from '@/db/incidents'
 import type { Incident } from '@/db/schema/alerts'
 import { BackendError } from '@/lib/ports/transport'
 import { isDelivered, isUndelivered } from '@/lib/rules/alerts/incident'
-import { after, HOUR, MINUTE, SECOND } from '@/lib/rules/local-time'
+import { after, DAY, HOUR, MINUTE, SECOND } from '@/lib/rules/local-time'
 import { isUrgent, type DeviceStatus, type Incident as Report } from '@clementine/contract/alerts'
 import type { Care } from '../context'
 import { changeIncident, failIfOverdue, recordAlerts } from './incidents'
@@ -39,10 +39,8 @@ export async function refreshStatus(care: Care): Promise<void> {
     await recordStatus(care, tx, status)
     for (const incident of await listIncidents(tx)) {
       const isIn = (list: { id: string }[]): boolean => list.some(({ id }) => id === incident.id)
-      // The server lost it before anyone was told.
-      const lost =
-        isIn(accepted) && !isIn(status.incidents) && isUndelivered(incident) && !incident.failed
-      if (lost)
+      // The server has lost it, and with it the retries, the repeats and the link to answer by.
+      if (isIn(accepted) && !isIn(status.incidents) && stillNeedsServer(incident, care.now()))
         await changeIncident(tx, incident, { stage: 'queued', status: null, acceptedAt: null })
     }
   })
@@ -86,6 +84,13 @@ export async function recordReport(
       createdAt: new Date(alert.createdAt),
     }))
   )
+}
+
+function stillNeedsServer(incident: Incident, now: Date): boolean {
+  const { kind, status, allClear, dueAt } = incident
+  const age = Math.abs(+now - +dueAt)
+  if (isUndelivered(incident)) return age < DAY
+  return isUrgent(kind) && status === 'sent' && !allClear && age < 20 * MINUTE
 }
 
 function certainty(state: Pick<Incident, 'status'>): number {

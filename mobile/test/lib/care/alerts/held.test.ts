@@ -2,6 +2,7 @@ import { alertState, incidents } from '@/db/schema/alerts'
 import { alarmTimes } from '@/lib/care/alerts/alarm-times'
 import { comeBack, goAway } from '@/lib/care/alerts/away'
 import { reportFall } from '@/lib/care/alerts/falls'
+import { askForHelp, declareAllWell } from '@/lib/care/alerts/help'
 import { notePresence } from '@/lib/care/alerts/presence'
 import { answerDoses } from '@/lib/care/medicines/answer'
 import { readRegimen } from '@/lib/care/medicines/regimen'
@@ -172,4 +173,55 @@ test('records restored without the outbox send nothing and sound no alarm', asyn
   expect(phone.server.texts()).toEqual([])
   expect(await phone.isAlarming()).toBe(false)
   expect(await alarmTimes(phone.care)).toEqual([])
+})
+
+test('a silence alert that a wrong date set off does not use up the real one', async () => {
+  const phone = await startPhone([{ alertSilence: true }])
+  phone.clockErrorMs = 3 * DAY
+  await phone.sleep(MINUTE)
+  phone.clockErrorMs = 0
+  await notePresence(phone.care)
+  await phone.sleep(MINUTE)
+  expect(phone.server.texts()).toMatchObject([{ kind: 'silence', cleared: true }])
+
+  await phone.sleep(DAY + 6 * HOUR)
+  await phone.sleep(HOUR)
+  expect(phone.server.texts('silence')).toMatchObject([{ cleared: true }, { cleared: false }])
+})
+
+describe('a server that loses its database is given again', () => {
+  test('a fall alert that nobody has answered', async () => {
+    const phone = await startPhone()
+    await reportFall(phone.care, 0.9)
+    await phone.pass(MINUTE)
+    phone.server.forget()
+    await phone.pass(MINUTE)
+    expect(phone.server.device().raised).toMatchObject([{ kind: 'fall', texted: true }])
+  })
+
+  test('an alert that its gateway had refused for ten minutes', async () => {
+    const phone = await startPhone()
+    phone.server.gatewayFails = true
+    await reportFall(phone.care, 0.9)
+    await phone.pass(MINUTE)
+    await phone.sleep(11 * MINUTE)
+    expect(await phone.isAlarming()).toBe(true)
+    phone.server.forget()
+    phone.server.gatewayFails = false
+    await phone.pass(MINUTE)
+    expect(phone.server.texts()).toMatchObject([{ kind: 'fall' }])
+    expect(await phone.isAlarming()).toBe(false)
+  })
+})
+
+test('an old alert whose post arrives after its all-clear is still taken back', async () => {
+  const phone = await startPhone()
+  phone.server.fault = 'offline'
+  const { id } = await askForHelp(phone.care)
+  await phone.sleep(30 * MINUTE)
+  phone.server.fault = (route) => (route === 'POST /alerts' ? 'slow' : 'none')
+  await phone.sleep(MINUTE)
+  await declareAllWell(phone.care, id)
+  await phone.pass(2 * MINUTE)
+  expect(phone.server.texts()).toMatchObject([{ kind: 'help', cleared: true }])
 })
