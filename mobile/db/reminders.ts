@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, inArray, ne } from 'drizzle-orm'
+import { and, asc, between, eq, gte, inArray, ne } from 'drizzle-orm'
 import type { Queries } from './connection'
 import { appointments, reminders, type Appointment, type Reminder } from './schema/core'
 
@@ -43,4 +43,11 @@ export async function markRemindersFired(db: Queries, ids: string[]): Promise<vo
     .update(reminders)
     .set({ status: 'fired' })
     .where(and(inArray(reminders.id, ids), eq(reminders.status, 'scheduled')))
+}
+
+export async function rescheduleFiredReminders(db: Queries, from: Date, to: Date): Promise<void> {
+  await db
+    .update(reminders)
+    .set({ status: 'scheduled' })
+    .where(and(eq(reminders.status, 'fired'), between(reminders.fireAt, from, to)))
 }

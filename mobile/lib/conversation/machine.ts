@@ -220,7 +220,7 @@ export function createMachine(
     announce(announcement, options) {
       const { key, undo, route } = announcement
       withdraw(key)
-      if (undo) thread.undo = { run: undo, route }
+      if (undo) thread.undo = { run: undo, route, at: care.now() }
       const line = lineOf(care, { ...announcement, ...options, unasked: true })
       queue.add(line)
       // It most likely answers a tap, which shows that no spoken answer is coming.

@@ -31,7 +31,7 @@ export function createQuestions(now: () => Date): Questions {
   const standing = new Map<string, Question>()
   let latest: { question: Question; askedAt: number; contested: boolean } | null = null
 
-  const age = (): number => (latest ? now().getTime() - latest.askedAt : 0)
+  const age = (): number => (latest ? Math.abs(now().getTime() - latest.askedAt) : 0)
   const current = (): Question | null =>
     latest && age() < lifetimeOf(latest.question) ? latest.question : null
 
@@ -51,7 +51,7 @@ export function createQuestions(now: () => Date): Questions {
       const first = current()
       // A follow-up stands in for its prompt: "7" to "And your mood?" is not a pain score.
       const others = [...standing.values()]
-        .filter((question) => question.route !== first?.route)
+        .filter((each) => each.route !== first?.route || (each !== first && isCountdown(each)))
         .sort((a, b) => ranks.indexOf(a.rank) - ranks.indexOf(b.rank))
       return first ? [first, ...others] : others
     },

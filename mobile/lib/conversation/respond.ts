@@ -1,13 +1,18 @@
+import { isCountingDown } from '@/lib/care/alerts/countdown'
 import { notePresence } from '@/lib/care/alerts/presence'
 import type { Care } from '@/lib/care/context'
 import { recordMessage } from '@/lib/care/messages'
 import { understand } from '@/lib/intents'
-import { readAnswer } from '@/lib/intents/answers'
 import { isCryForHelp } from '@/lib/intents/help'
-import type { Intent, IntentOf, Route } from '@/lib/intents/types'
+import type { Intent, Route } from '@/lib/intents/types'
 import { replyTo } from '@/lib/replies'
+import { replyInEmergency } from '@/lib/replies/help/aftermath'
+import { replyToCallRequest } from '@/lib/replies/help/call-request'
 import { replyToOverheardCry } from '@/lib/replies/help/overheard'
+import { readLateDoseAnswer } from '@/lib/replies/medicine/late-answer'
 import type { Reply, Turn } from '@/lib/replies/types'
+import { MINUTE } from '@/lib/rules/local-time'
+import { isAction, isChatQuestion, isClearRequest, isMeantFor } from './addressee'
 import type { Line, Remark } from './line'
 import { isCountdown, type Question, type Questions } from './questions'
 import { quietly } from './quietly'
@@ -20,7 +25,7 @@ export type Thread = {
   questions: Questions
   queue: SpeechQueue
   lastSaid: Line | null
-  undo: { run: () => Promise<Reply>; route: Route } | null
+  undo: { run: () => Promise<Reply>; route: Route; at: Date } | null
 }
 
 /** Decides whom the words are for, and gets their reply. Null means that they are let pass. */
@@ -46,19 +51,19 @@ export async function respond(
   if (crying) return request(exchange, { route: 'help' })
 
   const intent = understand(utterance.text, wordsContext(care, await knownMedicines(care)))
+  const countdown = open.find((each) => isCountdown(each) && each.expect.again)
+  // Nothing else is taken up until it has been answered or has run out.
+  if (countdown && !isAction(intent, 'repeat', 'stop-alarm') && (await isCountingDown(care)))
+    return askAgain(exchange, countdown)
+
   for (const question of open.filter((each) => !isCountdown(each))) {
-    if (question.expect.kind === 'text' && isAction(intent, 'repeat')) break
-    if (!thread.questions.isFresh(question) && isBareYesOrNo(utterance.text, question))
-      return askAgain(exchange, question)
-    const remark = await offer(exchange, question)
+    if (question.expect.kind === 'text' && isAction(intent, 'repeat', 'stop')) break
+    const meant = isMeantFor(question, utterance.text, thread)
+    if (meant === 'in doubt') return askAgain(exchange, question)
+    const remark = meant === 'yes' && (await offer(exchange, question))
     if (remark) return remark
   }
-  const current = thread.questions.current()
-  if (!current || isClearRequest(intent, utterance, current)) return request(exchange, intent)
-  // News of the alert has come since, so the countdown may be over and must not be asked again.
-  if (isCountdown(current) && thread.lastSaid?.question?.expect !== current.expect)
-    return utterance.via === 'asked' ? null : request(exchange, intent)
-  return askAgain(exchange, current)
+  return takeUp(exchange, intent)
 }
 
 /** Whether these words may raise or stop an alert, so that nothing may abort their turn. */
@@ -69,7 +74,7 @@ export function isUrgent(utterance: Utterance, questions: Questions): boolean {
 type Exchange = { care: Care; thread: Thread; utterance: Utterance; turn: Turn }
 
 const MOST_MISSES = 2
-const NAMES_ITS_SUBJECT = /\b(take|taken|took|skip|snooze|later|send|cancel|stop)\b/i
+const UNDO_MS = 10 * MINUTE
 
 async function offer(exchange: Exchange, question: Question): Promise<Remark | null> {
   if (exchange.utterance.doubtful) return null
@@ -91,10 +96,47 @@ async function askAgain(exchange: Exchange, question: Question): Promise<Remark 
   return { say: expect.again, route, rank, key, question }
 }
 
+/** Words that answer no open question may be about an alert, a misheard answer, or a request. */
+async function takeUp(exchange: Exchange, intent: Intent): Promise<Remark | null> {
+  const { care, thread, utterance } = exchange
+  const current = thread.questions.current()
+  const unanswered = current && !isClearRequest(intent, utterance, current) ? current : null
+  if (unanswered && isCountdown(unanswered)) {
+    const { expect } = unanswered
+    // If news of the alert has come since, the countdown is over and must not be asked again.
+    if (expect.again && thread.lastSaid?.question?.expect === expect)
+      return askAgain(exchange, unanswered)
+    if (utterance.via === 'asked') return null
+  }
+
+  const urgent = await replyAboutHelp(exchange, intent, current)
+  if (urgent) {
+    thread.questions.moveOn()
+    await keep(exchange, 'help')
+    return { ...urgent, route: 'help', rank: 'safety' }
+  }
+  if (unanswered && !isCountdown(unanswered)) return askAgain(exchange, unanswered)
+  const answersChat = intent.route === 'chat' && isChatQuestion(thread.lastSaid)
+  const late = answersChat ? null : await readLateDoseAnswer(care, intent, utterance.text)
+  return request(exchange, late ?? intent)
+}
+
+async function replyAboutHelp(
+  { care, utterance: { text, doubtful } }: Exchange,
+  intent: Intent,
+  current: Question | null
+): Promise<Reply | null> {
+  if (isAction(intent, 'stop-alarm')) return null
+  const inDoubt = Boolean(doubtful) || (current !== null && current.route !== 'help')
+  return (
+    (await replyInEmergency(care, intent, text, inDoubt)) ?? replyToCallRequest(care, intent, text)
+  )
+}
+
 async function request(exchange: Exchange, intent: Intent): Promise<Remark> {
   const { care, thread, turn } = exchange
   const { questions, lastSaid, undo } = thread
-  const rank = intent.route === 'help' ? 'safety' : 'other'
+  const rank = intent.route === 'help' || isAction(intent, 'unwell') ? 'safety' : 'other'
   const plain = (say: string): Remark => ({ say, route: 'app', rank })
   const question = questions.open().find((each) => each === lastSaid?.question)
   const wasAsking = questions.current() !== null
@@ -109,6 +151,8 @@ async function request(exchange: Exchange, intent: Intent): Promise<Remark> {
   }
   if (isAction(intent, 'undo')) {
     if (!undo) return plain('There is nothing to undo.')
+    if (Math.abs(+care.now() - +undo.at) > UNDO_MS)
+      return plain("The last change was too long ago to undo, so I haven't changed anything.")
     const reply = await undo.run()
     thread.undo = null
     return { ...reply, route: undo.route, rank }
@@ -131,25 +175,4 @@ async function keep({ care, utterance, turn }: Exchange, route: Route): Promise<
 function isCry({ text, via }: Utterance, questions: Questions): boolean {
   const dictating = questions.current()?.expect.kind === 'dictation'
   return via === 'overheard' || isCryForHelp(text, dictating ? 'overheard' : 'addressed')
-}
-
-function isBareYesOrNo(text: string, { expect }: Question): boolean {
-  if (expect.kind === 'dictation' || NAMES_ITS_SUBJECT.test(text)) return false
-  return readAnswer(text, 'yes-no') !== null
-}
-
-// Chat is whatever was not understood, so it takes a call and a sentence to change the subject.
-function isClearRequest(intent: Intent, utterance: Utterance, question: Question): boolean {
-  if (utterance.doubtful) return false
-  // Talk in the room must not draw her away from a countdown.
-  if (isCountdown(question) && utterance.via === 'asked')
-    return isAction(intent, 'repeat', 'stop-alarm')
-  if (intent.route !== 'chat') return !('action' in intent) || intent.action !== 'unclear'
-  return (
-    utterance.via === 'called' && question.rank !== 'safety' && utterance.text.split(' ').length > 3
-  )
-}
-
-function isAction(intent: Intent, ...actions: IntentOf<'app'>['action'][]): boolean {
-  return intent.route === 'app' && actions.includes(intent.action)
 }

@@ -30,7 +30,9 @@ export function runTurn(
       return apology
     })
     if (!remark) return null
-    if (remark.undo) thread.undo = { run: remark.undo, route: remark.route }
+    if (remark.undo) thread.undo = { run: remark.undo, route: remark.route, at: care.now() }
+    // After a check-in, "undo" is not about the dose before it, which might then be taken twice.
+    else if (remark.route !== 'app' && remark.route !== thread.undo?.route) thread.undo = null
     const line = lineOf(care, remark, signal)
     // A write that went through is confirmed, even if the person has moved on.
     const wanted = (): boolean => !signal.aborted || remark.undo !== undefined

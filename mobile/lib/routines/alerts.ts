@@ -1,4 +1,4 @@
-import { updateIncident } from '@/db/incidents'
+import { listIncidents, updateIncident } from '@/db/incidents'
 import type { Incident } from '@/db/schema/alerts'
 import { endCountdowns, raiseDueAlerts } from '@/lib/care/alerts/deadlines'
 import { updateServer } from '@/lib/care/alerts/holds'
@@ -7,10 +7,12 @@ import { listStandings, listStuckHolds } from '@/lib/care/alerts/standing'
 import { followAlerts } from '@/lib/care/alerts/status'
 import type { Care } from '@/lib/care/context'
 import { announceCountdown } from '@/lib/replies/help/countdown'
-import { announceAlarm, announceProgress, inWords } from '@/lib/replies/help/progress'
+import { announceAlarm, announceProgress } from '@/lib/replies/help/progress'
 import type { Announcement } from '@/lib/replies/types'
 import { isAlarming, type Progress } from '@/lib/rules/alerts/incident'
+import { inWords } from '@/lib/rules/alerts/wording'
 import { after, HOUR, toLocal } from '@/lib/rules/local-time'
+import { isUrgent } from '@clementine/contract/alerts'
 import type { Due, Routine } from './types'
 
 // Routines never wait for each other, so a slow request cannot hold up a countdown, a fall or help.
@@ -50,7 +52,13 @@ async function keepClientTold(care: Care, now: Date): Promise<Due> {
   const fresh = standings.filter(({ incident, progress }) => isNews(incident, progress)).reverse()
   for (const { incident, progress } of fresh)
     await updateIncident(care.db, incident.id, { told: progress })
-  const news = fresh.filter(({ incident }) => !isAlarming(incident))
+  if (fresh.length === 0) return { prompts }
+
+  // "Your alert is cancelled" would be heard as being about the one that has been raised since.
+  const latest = (await listIncidents(care.db)).find(({ kind }) => isUrgent(kind))
+  const isOvertaken = ({ id, kind, allClear }: Incident): boolean =>
+    isUrgent(kind) && allClear !== null && id !== latest?.id && !latest?.allClear
+  const news = fresh.filter(({ incident }) => !isAlarming(incident) && !isOvertaken(incident))
   return { prompts, news: news.map((standing) => announceProgress(care, standing)) }
 }
 

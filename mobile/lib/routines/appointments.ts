@@ -1,14 +1,20 @@
 import { readProfile } from '@/db/profiles'
-import { listScheduledReminders, markRemindersFired } from '@/db/reminders'
+import {
+  listScheduledReminders,
+  markRemindersFired,
+  rescheduleFiredReminders,
+} from '@/db/reminders'
 import { matchCalendar } from '@/lib/care/calendar-copy'
 import type { Care } from '@/lib/care/context'
 import { describeAppointment } from '@/lib/replies/appointment/words'
-import { toLocal } from '@/lib/rules/local-time'
+import { after, DAY, MINUTE, toLocal } from '@/lib/rules/local-time'
 import type { Due, Routine } from './types'
 
 export const appointmentRoutines: Routine[] = [remindOfAppointments, copyToCalendar]
 
 async function remindOfAppointments(care: Care, now: Date): Promise<Due> {
+  // A clock that ran ahead and was put right has used these up before their time.
+  await rescheduleFiredReminders(care.db, after(now, 5 * MINUTE), after(now, 400 * DAY))
   const scheduled = await listScheduledReminders(care.db)
   const due = scheduled.filter(({ reminder }) => reminder.fireAt <= now)
   // After time away, only the latest reminder of an appointment still to come is worth saying.

@@ -1,5 +1,6 @@
 import { findCheckIn } from '@/db/check-ins'
 import { readProfile } from '@/db/profiles'
+import { findOpenEmergency } from '@/lib/care/alerts/standing'
 import { perCare, type Care } from '@/lib/care/context'
 import { shareTrends } from '@/lib/care/trend-sharing'
 import { BackendError } from '@/lib/ports/transport'
@@ -22,6 +23,8 @@ async function askHowTheyAre(care: Care, now: Date): Promise<Due> {
   if (!proactive || !setupFinishedAt || dueAt < setupFinishedAt) return {}
   if (now < dueAt) return { nextAt: dueAt }
   if ((await askedBeforeLaunch(care)) === date || (await findCheckIn(care.db, date))) return {}
+  // Not while they may be lying on the floor.
+  if ((await findOpenEmergency(care))?.incident.dismissed === false) return {}
   return {
     prompts: [
       {

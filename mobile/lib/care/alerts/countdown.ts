@@ -31,6 +31,10 @@ export async function startCountdown(
   return incident
 }
 
+export async function isCountingDown({ db }: Care): Promise<boolean> {
+  return (await listIncidents(db)).some(({ stage }) => stage === 'countdown')
+}
+
 // As long as the server goes on repeating an unanswered alert.
 const SAME_EMERGENCY_MS = 15 * MINUTE
 

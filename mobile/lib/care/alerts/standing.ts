@@ -7,6 +7,7 @@ import { isDelivered, progressOf, recipientsOf, type Progress } from '@/lib/rule
 import { emergencyNumber } from '@/lib/rules/alerts/phone-number'
 import { describeProgress, describeStuckHold, type Wording } from '@/lib/rules/alerts/wording'
 import { formatMoment } from '@/lib/rules/format'
+import { DAY, HOUR } from '@/lib/rules/local-time'
 import { isUrgent } from '@clementine/contract/alerts'
 import { takesAlert } from '@clementine/contract/coordinators'
 import type { Care } from '../context'
@@ -46,6 +47,15 @@ export async function listStandings(
     const wording = describeProgress(incident, progress, names, emergencyNumber(region().country))
     return { incident, progress, alerts, coordinators, ...wording }
   })
+}
+
+/** The latest fall or help alert that has been raised and may still be waiting for someone to come. */
+export async function findOpenEmergency(care: Care): Promise<Standing | undefined> {
+  const [open] = await listStandings(care, ({ kind, stage, allClear, dueAt }, progress) => {
+    const isRecent = Math.abs(+care.now() - +dueAt) < (progress === 'seen' ? 3 * HOUR : DAY)
+    return isUrgent(kind) && stage !== 'countdown' && !allClear && isRecent
+  })
+  return open
 }
 
 /** Dose and silence alerts that the server still holds, though the client has since answered. */

@@ -13,13 +13,16 @@ export async function buildChatRequest(
   asked: { text: string; messageId: string },
   search: SearchTopic | null
 ): Promise<ChatRequest> {
-  const { preferredName, town, modelPref } = await readProfile(care.db)
+  const { preferredName, town, modelPref, birthYear } = await readProfile(care.db)
   const related = (await listRelatedMemories(care.db, keywordsOf(asked.text))).map(
     ({ text }) => text
   )
   const identity = await listMemoryTexts(care.db, MORE_THAN_FIT, 'identity')
   const newest = await listMemoryTexts(care.db, MORE_THAN_FIT)
-  const recent = await listMessagesForModel(care.db, HISTORY_LIMIT, asked.messageId)
+  // She may have read the year of birth out of the profile, where it must stay.
+  const recent = (await listMessagesForModel(care.db, HISTORY_LIMIT, asked.messageId)).filter(
+    ({ role, text }) => role === 'user' || !text.includes(`you were born in ${birthYear}`)
+  )
   return {
     question: asked.text,
     search,

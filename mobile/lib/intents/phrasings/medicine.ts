@@ -57,7 +57,8 @@ export const ABOUT_A_MEDICINE: Phrasing<Action>[] = [
           happens)) *
       (can | could | may | should | shall) i (stop | skip | drink | drive | crush | split | halve |
           cut | mix | increase | reduce | lower | change | come off) *
-      (can | could | may) i [still] (take | have) {medicine}
+      [when] (can | could | may) i [still] (take | have) {medicine}
+      * (forgot | missed) * (can | should | shall | do) i [still] (take | have) (it | them) [now]
       should i (take | have) (another | more | less | two | half | some | an?) {medicine}
       how (many | much) * can i (take | have) *
       (does | can | will | is) * (cause | make me | safe | bad for | good for) *

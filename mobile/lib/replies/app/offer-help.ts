@@ -13,6 +13,6 @@ export function offerHelp(care: Care, turn: Turn): Reply {
   return {
     say: `I'm sorry to hear that. ${say}`,
     // Someone who felt dizzy and then says nothing may have fainted.
-    expect: expect && { ...expect, onSilence: () => replyToOverheardCry(care) },
+    expect: expect && { ...expect, waitMs: 20_000, onSilence: () => replyToOverheardCry(care) },
   }
 }

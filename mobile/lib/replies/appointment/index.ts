@@ -51,17 +51,21 @@ export const replyToAppointment: Handler<'appointment'> = async (
 
 const MOST_LISTED = 4
 
+const REPEATS_THE_REQUEST = /^\W*(please )?(cancel|delete|remove) (it|that)(,? please)?\W*$/i
+
 function askToCancel(care: Care, appointment: Appointment): Reply {
+  async function remove(): Promise<Reply> {
+    if (!(await removeAppointment(care, appointment.id))) return { say: TOO_LATE }
+    return {
+      say: "I've deleted it, with its reminders. If someone is expecting you, do let them know.",
+      undo: () => restore(care, appointment),
+    }
+  }
   return askYesNo(
     `${describeAppointment(care, appointment)}. Shall I delete it?`,
-    async () =>
-      (await removeAppointment(care, appointment.id))
-        ? {
-            say: "I've deleted it, with its reminders. If someone is expecting you, do let them know.",
-            undo: () => restore(care, appointment),
-          }
-        : { say: TOO_LATE },
-    () => ({ say: "All right. I've kept it." })
+    remove,
+    () => ({ say: "All right. I've kept it." }),
+    (text) => (REPEATS_THE_REQUEST.test(text) ? remove() : null)
   )
 }
 

@@ -10,14 +10,15 @@ import { askYesNo } from '../yes-no'
 export function askScores(care: Care, known: Partial<Scores>, opening: string = ''): Reply {
   const { pain, mood } = known
   if (pain !== undefined && mood !== undefined) {
-    return askYesNo(
+    const readBack = askYesNo(
       `${describeScores({ pain, mood })} Is that right?`,
       async () => offerNote(care, await saveCheckIn(care, { pain, mood })),
       () => askScores(care, {}, "Let's try again. ")
     )
+    return notLeftHanging(readBack)
   }
   const kind = pain === undefined ? 'pain' : 'mood'
-  return {
+  const question: Reply = {
     say: opening + QUESTIONS[kind].first,
     expect: {
       kind,
@@ -29,6 +30,7 @@ export function askScores(care: Care, known: Partial<Scores>, opening: string = 
       },
     },
   }
+  return (pain ?? mood) === undefined ? question : notLeftHanging(question)
 }
 
 export function describeSaved({ raisedAlert, worrying }: SavedCheckIn): string {
@@ -51,6 +53,19 @@ const QUESTIONS = {
 }
 
 const PUT_OFF = /^\W*(not (now|today)|maybe later|no thanks?( you)?)\W*$/i
+
+// Someone who has said "my pain is nine" will believe that their coordinator has been told.
+function notLeftHanging({ say, expect }: Reply): Reply {
+  if (!expect) return { say }
+  const unsaved = async (): Promise<Reply> => ({
+    say: 'I haven\'t saved your check-in or told anyone. To go on, say "check in".',
+  })
+  const onceMore = async (): Promise<Reply> => ({
+    say: expect.again,
+    expect: { ...expect, onSilence: unsaved },
+  })
+  return { say, expect: { ...expect, onSilence: onceMore } }
+}
 
 function offerNote(care: Care, saved: SavedCheckIn): Reply {
   return askYesNo(

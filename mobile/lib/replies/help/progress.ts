@@ -1,12 +1,12 @@
-import { declareAllWell } from '@/lib/care/alerts/help'
 import type { Standing } from '@/lib/care/alerts/standing'
 import type { Care } from '@/lib/care/context'
 import { understand } from '@/lib/intents'
 import { readAnswer } from '@/lib/intents/answers'
-import type { Wording } from '@/lib/rules/alerts/wording'
+import { inWords } from '@/lib/rules/alerts/wording'
 import { MINUTE, toLocal } from '@/lib/rules/local-time'
 import { isUrgent } from '@clementine/contract/alerts'
 import type { Announcement, Expectation } from '../types'
+import { replyToAllWell } from './aftermath'
 import { replyToStopAlarm } from './commands'
 
 export function announceProgress(care: Care, standing: Standing): Announcement {
@@ -15,11 +15,7 @@ export function announceProgress(care: Care, standing: Standing): Announcement {
   const lateAnswer: Expectation = {
     kind: 'fall',
     again: '',
-    async answer({ text }) {
-      if (readAnswer(text, 'fall') !== 'ok') return null
-      await declareAllWell(care, id)
-      return { say: "I'm glad." }
-    },
+    answer: ({ text }) => replyToAllWell(care, id, text),
   }
   return {
     // One key, so that newer news replaces any that is still waiting to be said.
@@ -48,10 +44,6 @@ export function announceAlarm(care: Care, standing: Standing): Announcement {
     say: `${standing.title}, so I'm sounding the alarm. Say stop to end it.`,
     expect,
   }
-}
-
-export function inWords({ title, detail }: Wording): string {
-  return `${title}. ${detail}`.trim()
 }
 
 function asksToStop(care: Care, text: string): boolean {

@@ -60,6 +60,6 @@ const REPLIES: Record<Action, (request: MedicineRequest) => Reply | Promise<Repl
   advice: replyToAdvice,
   supply: replyToSupply,
   unclear: () => ({
-    say: "I haven't recorded anything. You can ask what is due, or tell me which medicine you took. For advice, please ask your pharmacist.",
+    say: "I haven't recorded anything. You can ask what is due, or tell me which medicine you took. To change or stop one, open Medicines. For advice, please ask your pharmacist.",
   }),
 }

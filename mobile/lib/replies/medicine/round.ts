@@ -4,6 +4,7 @@ import { readAnswer } from '@/lib/intents/answers'
 import { formatClock } from '@/lib/rules/format'
 import { canSnooze, isAnswered, type DoseAnswer } from '@/lib/rules/medicines/dose-status'
 import { promptedRound, type Named, type Round } from '@/lib/rules/medicines/rounds'
+import { justAnswered } from '@/lib/rules/medicines/timeline'
 import { nameDoses, sayInstructions } from '@/lib/rules/medicines/wording'
 import type { Expectation, Reply } from '../types'
 import { askYesNo } from '../yes-no'
@@ -17,10 +18,17 @@ export function askAboutRound(care: Care, { at, doses }: Round): Reply {
   const opening = doses.some(({ promptedAt }) => promptedAt && promptedAt > at)
     ? `A reminder about your ${time} medicine`
     : `It's time for your ${time} medicine`
-  const list = doses.map((dose) => sayInstructions(dose.medicine, dose.amount)).join(' ')
-  const expect = expectAnswer(care, doses)
-  return { say: `${opening}${doses.length > 1 ? 's' : ''}. ${list} ${expect.again}`, expect }
+  let heardOut = false
+  const expect = expectAnswer(care, doses, () => heardOut)
+  return {
+    say: `${opening}${doses.length > 1 ? 's' : ''}. ${listDoses(doses)} ${expect.again}`,
+    expect,
+    afterSpoken: async (outcome) => void (heardOut = outcome === 'finished'),
+  }
 }
+
+const ASKS_WHICH = /^\W*(which( ones?| pills?| tablets?)?|how (many|much))\W*$/i
+const ASKS_FOR_TIME = /^\W*((oh|yes|ok|okay|all right|right)\W+)*(hang|hold) on\b/i
 
 const QUESTIONS: Record<DoseAnswer, string> = {
   taken: 'Did you take',
@@ -28,8 +36,16 @@ const QUESTIONS: Record<DoseAnswer, string> = {
   snooze: 'Shall I snooze',
 }
 
-function expectAnswer(care: Care, named: Named[]): Expectation {
-  return {
+function listDoses(doses: Named[]): string {
+  return doses.map((dose) => sayInstructions(dose.medicine, dose.amount)).join(' ')
+}
+
+function expectAnswer(
+  care: Care,
+  named: Named[],
+  wasHeardOut: () => boolean = () => true
+): Expectation {
+  const expect: Expectation = {
     kind: 'dose',
     phrases: named.flatMap((dose) => namesOf(dose.medicine)),
     // Fetching a glass of water takes a while.
@@ -50,12 +66,21 @@ function expectAnswer(care: Care, named: Named[]): Expectation {
       )
       if (asked.length === 0) return null
       const heard = readRoundAnswer(text, asked, medicines)
-      if (heard) return heard.sure ? record(care, heard) : readBack(care, heard)
+      // People say "taken" twice, and by then the next round's prompt may have begun.
+      const mayBeEcho =
+        !wasHeardOut() &&
+        justAnswered({ medicines, doses }, care.now()).some(
+          ({ scheduledAt }) => +scheduledAt !== +asked[0].scheduledAt
+        )
+      if (heard) return heard.sure && !mayBeEcho ? record(care, heard) : readBack(care, heard)
+      if (ASKS_WHICH.test(text)) return { say: `${listDoses(asked)} ${expect.again}`, expect }
+      if (ASKS_FOR_TIME.test(text)) return { say: 'Take your time.', expect }
       return readAnswer(text, 'yes-no') === 'no'
         ? { say: "All right. I'll leave it waiting." }
         : null
     },
   }
+  return expect
 }
 
 function readBack(care: Care, heard: RoundAnswer): Reply {

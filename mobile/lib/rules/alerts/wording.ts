@@ -14,6 +14,10 @@ export const ALERT_NAMES: Record<AlertKind, string> = {
 
 export type Wording = { title: string; detail: string }
 
+export function inWords({ title, detail }: Wording): string {
+  return `${title}. ${detail}`.trim()
+}
+
 export function describeCountdown(incident: Incident, coordinators: Coordinator[]): string {
   const names = recipientsOf(incident.details, coordinators).map(({ name }) => name)
   const plan =

@@ -1,0 +1,231 @@
+import { findCheckIn } from '@/db/check-ins'
+import { reportFall } from '@/lib/care/alerts/falls'
+import { startHousehold } from '@/test/helpers/household'
+import { sentence } from '@/test/helpers/assistant'
+import { describe, expect, test } from 'vitest'
+
+const SAY_TAKEN = 'Please say taken, skip or snooze.'
+
+async function atTheDosePrompt(...given: Parameters<typeof startHousehold>) {
+  const home = await startHousehold(...given)
+  expect(await home.goTo('08:00')).toContain(SAY_TAKEN)
+  return home
+}
+
+async function afterAskingForHelp() {
+  const home = await startHousehold()
+  await home.say('help')
+  expect(await home.goTo('07:01')).toContain('Your alert has been sent')
+  return home
+}
+
+describe('a dose is not marked taken', () => {
+  test.each(["I've had it", 'done', 'I already did'])('by "%s" after other talk', async (words) => {
+    const home = await atTheDosePrompt()
+    expect(await home.say('tell me about lunch', words)).toBe(SAY_TAKEN)
+    expect(await home.taken()).toEqual([])
+    await home.say(words)
+    expect(await home.taken()).toEqual(['Metformin 08:00'])
+  })
+
+  test("by the answer to a model's question", async () => {
+    const home = await atTheDosePrompt()
+    home.assistant.events = [sentence('Have you had breakfast?'), { type: 'done' }]
+    await home.say('tell me about porridge', "I've had it")
+    expect(home.assistant.chats).toHaveLength(2)
+    expect(await home.taken()).toEqual([])
+  })
+
+  test('by a second "taken" that lands on the next round', async () => {
+    const home = await atTheDosePrompt([{}, { name: 'Warfarin', times: ['08:15'] }])
+    await home.goTo('08:16')
+    const { speaker } = home.talk
+    speaker.mode = 'held'
+    let said = await home.say('taken')
+    while (!said.includes('8:15')) {
+      speaker.release()
+      said = await home.talk.spoken()
+    }
+    speaker.mode = 'instant'
+    expect(await home.say('taken')).toBe('Did you take Warfarin?')
+    expect(await home.taken()).toEqual(['Metformin 08:00'])
+  })
+})
+
+describe('talk of a dose with no question open', () => {
+  test('is read back, and reaches no model', async () => {
+    const home = await atTheDosePrompt()
+    await home.say('snooze')
+    for (const doubt of ['not taken', "I haven't taken them", "I can't remember if I took them"])
+      expect(await home.say(doubt)).toContain('Metformin')
+    expect(await home.say('I dropped one on the floor')).toContain("I haven't recorded anything")
+    expect(await home.say('skip')).toMatch(/^Shall I mark Metformin.* as skipped\?$/)
+    expect(await home.say('no', "I've had them")).toMatch(/^Shall I mark Metformin.* as taken\?$/)
+    expect(await home.taken()).toEqual([])
+    expect(home.assistant.chats).toEqual([])
+  })
+
+  test('corrects one that was just missed', async () => {
+    const home = await atTheDosePrompt()
+    await home.goTo('09:05')
+    await home.say("I've taken them", 'yes')
+    expect(await home.taken()).toEqual(['Metformin 08:00'])
+  })
+})
+
+test('the dose prompt says which ones, and waits for a glass of water', async () => {
+  const home = await atTheDosePrompt()
+  expect(await home.say('which ones?')).toBe(`Metformin, five hundred milligrams. ${SAY_TAKEN}`)
+  expect(await home.say("hang on, I'll get some water")).toBe('Take your time.')
+  await home.say('done')
+  expect(await home.taken()).toEqual(['Metformin 08:00'])
+})
+
+test('a misheard answer that follows the wake phrase reaches no model', async () => {
+  const home = await startHousehold([])
+  await home.goTo('09:00')
+  expect(await home.talk.speak('Hey Clementine it kept me awake again', 4000)).toContain('number')
+  await home.say('tell me about robins')
+  expect(home.assistant.chats).toMatchObject([{ question: 'tell me about robins', history: [] }])
+})
+
+test('the year of birth is read out, and not passed on to a model', async () => {
+  const home = await startHousehold([], { birthYear: 1938 })
+  expect(await home.say('do you remember when I was born?')).toContain('1938')
+  await home.say('tell me about robins')
+  expect(JSON.stringify(home.assistant.chats)).not.toContain('1938')
+})
+
+describe('"undo" leaves a dose taken', () => {
+  test('once something else has been done', async () => {
+    const home = await atTheDosePrompt()
+    await home.say('taken', 'my pain is two', 'four', 'yes', 'no')
+    expect(await home.say('undo')).toBe('There is nothing to undo.')
+    expect(await home.taken()).toHaveLength(1)
+  })
+
+  test('after ten minutes', async () => {
+    const home = await atTheDosePrompt()
+    await home.say('taken')
+    await home.goTo('08:30')
+    expect(await home.say('undo')).toContain('too long ago')
+    expect(await home.taken()).toHaveLength(1)
+  })
+})
+
+test('a check-in that is left unconfirmed is asked again, and then said to be unsaved', async () => {
+  const home = await startHousehold([])
+  await home.say('my pain is nine', 'two')
+  expect(await home.talk.silence()).toContain('Is that right?')
+  expect(await home.talk.silence()).toContain("I haven't saved your check-in or told anyone")
+  expect(await findCheckIn(home.care.db, '2027-01-07')).toBeNull()
+  expect(await home.say('check in')).toContain('How is your pain')
+})
+
+describe('during a countdown', () => {
+  test('no other request is taken up, and the alert still goes', async () => {
+    const home = await startHousehold()
+    await home.say('help')
+    for (const words of ["don't cancel", 'stop', 'hurry up'])
+      expect(await home.say(words)).toBe("Say cancel if you don't need help.")
+    await home.goTo('07:01')
+    expect(home.server.texts()).toMatchObject([{ kind: 'help' }])
+    expect(home.assistant.chats).toEqual([])
+  })
+
+  test('"yes" is not passed to the dose prompt beneath it', async () => {
+    const home = await atTheDosePrompt()
+    await reportFall(home.care, 0.9)
+    expect(await home.goTo('08:00:05')).toContain('Are you OK?')
+    for (const words of ['yes', 'yes I have'])
+      expect(await home.say(words)).toBe("Please say I'm OK, or say help.")
+    expect(await home.taken()).toEqual([])
+  })
+})
+
+test('a dose prompt does not displace the offer of help to someone unwell', async () => {
+  const home = await startHousehold()
+  expect(await home.say('I feel dizzy')).toContain('Shall I get help for you?')
+  await home.goTo('08:00')
+  await home.goTo('08:01')
+  expect(home.server.texts()).toMatchObject([{ kind: 'help' }])
+})
+
+describe('after an alert has gone', () => {
+  test('questions are answered from its state, and not by a model', async () => {
+    const home = await afterAskingForHelp()
+    expect(await home.say('is anyone coming?')).toContain('It went to Ana. Nobody has answered')
+    home.server.raised[0].seenBy = 'Ana'
+    await home.goTo('07:10')
+    for (const words of ['did you call Ana?', 'how long will she be', "I'm cold"])
+      expect(await home.say(words)).toContain('Ana has seen your alert')
+    expect(await home.say('what time is it?')).toContain('7:10')
+    expect(home.assistant.chats).toEqual([])
+  })
+
+  test('"I\'m all right" sends the all-clear minutes later, and chat then works again', async () => {
+    const home = await afterAskingForHelp()
+    await home.goTo('09:10')
+    expect(await home.say("I'm all right now")).toContain("I'm telling Ana that you're OK")
+    expect(home.server.texts()).toMatchObject([{ cleared: true }])
+    await home.say('tell me about robins')
+    expect(home.assistant.chats).toMatchObject([{ history: [] }])
+  })
+
+  test('a "cancel" that comes too late is asked about', async () => {
+    const home = await afterAskingForHelp()
+    expect(await home.say('cancel')).toContain("Shall I say that you don't need help?")
+    expect(home.server.texts()).toMatchObject([{ cleared: false }])
+    await home.say('yes')
+    expect(home.server.texts()).toMatchObject([{ cleared: true }])
+  })
+})
+
+test('appointment reminders that a wrong date used up come back when it is put right', async () => {
+  const home = await startHousehold([], { proactive: false })
+  await home.say('add the dentist on Friday at two', 'yes')
+  await home.goTo('07:00', '20')
+  await home.goTo('07:05')
+  expect(await home.goTo('14:00')).toContain('A reminder: Dentist')
+})
+
+test('"can I have another one?" after a dose goes to the pharmacist, not to a model', async () => {
+  const home = await atTheDosePrompt()
+  expect(await home.say('taken', 'can I have another one?')).toContain('ask your pharmacist')
+  expect(home.assistant.chats).toEqual([])
+})
+
+test('"phone my daughter" offers help', async () => {
+  const home = await startHousehold()
+  expect(await home.say('phone my daughter')).toContain('Shall I get help for you?')
+  await home.say('yes')
+  await home.goTo('07:01')
+  expect(home.server.texts()).toMatchObject([{ kind: 'help' }])
+})
+
+test('a cancelled alert is withdrawn at once', async () => {
+  const home = await startHousehold()
+  expect(await home.say('help', 'cancel')).toContain('Nothing was sent.')
+})
+
+test('news that one alert is cancelled is not given during the next', async () => {
+  const home = await startHousehold()
+  home.server.fault = 'offline'
+  await home.say('help', 'cancel')
+  home.server.fault = 'none'
+  expect(await home.say('help')).toBe("I'm going to tell Ana. Say cancel to stop me.")
+})
+
+test('"cancel it" confirms that an appointment is to go', async () => {
+  const home = await startHousehold([])
+  await home.say('add the dentist on Friday at two', 'yes', 'cancel the dentist')
+  expect(await home.say('cancel it')).toContain("I've deleted it")
+})
+
+test.each([
+  'I forgot my pills this morning, shall I take them now?',
+  'when can I take another metformin?',
+])('"%s" is referred to the pharmacist', async (words) => {
+  const home = await startHousehold()
+  expect(await home.say(words)).toContain("I can't give advice about medicines")
+})
