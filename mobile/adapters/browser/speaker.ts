@@ -1,10 +1,19 @@
-import type { Speaker, SpeakingTrouble, Voice } from '@/lib/ports/voice'
+import {
+  SCREEN_READER_VOICE,
+  type Speaker,
+  type SpeakingTrouble,
+  type Voice,
+} from '@/lib/ports/voice'
 import { Asset } from 'expo-asset'
 import { afterCue, cueSounds, englishVoices, speakWith } from '../common/speech'
+import { tellScreenReader } from './screen-reader'
 
 export const speaker: Speaker = {
   voices,
-  say: async (sentence, manner, signal) => speakWith(await voices(), sentence, manner, signal),
+  async say(sentence, manner, signal) {
+    if (manner.voice === SCREEN_READER_VOICE) return tellScreenReader(sentence, manner.rate, signal)
+    return speakWith(await voices(), sentence, manner, signal)
+  },
   play(cue) {
     // A page that has not been touched may make no sound.
     new Audio(Asset.fromModule(cueSounds[cue]).uri).play().catch(() => undefined)

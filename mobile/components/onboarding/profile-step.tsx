@@ -1,5 +1,6 @@
 import { ProfileFields, useProfileForm } from '@/components/profile/profile-fields'
 import { Card } from '@/components/ui/card'
+import { ScreenReaderSwitch } from '@/components/voice/screen-reader-switch'
 import { SpeechRateField } from '@/components/voice/speech-rate-field'
 import { saveProfile } from '@/lib/care/setup'
 import { ProfileContext } from '@/lib/hooks/use-profile'
@@ -25,6 +26,7 @@ export function ProfileStep(): ReactNode {
       </Card>
       <Card>
         <SpeechRateField value={speechRate} onChange={setSpeechRate} />
+        <ScreenReaderSwitch />
       </Card>
     </StepFrame>
   )

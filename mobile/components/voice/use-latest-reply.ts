@@ -1,5 +1,7 @@
 import { useConversationState } from '@/lib/hooks/use-conversation-state'
+import { useSetting } from '@/lib/hooks/use-runtime'
 import { useConversation } from '@/lib/hooks/use-services'
+import { SCREEN_READER_VOICE } from '@/lib/ports/voice'
 import { useState } from 'react'
 
 /** Her latest words, until they are closed. What she said before this part appeared is left out. */
@@ -7,7 +9,8 @@ export function useLatestReply(): { reply: string; live: 'polite' | 'off'; close
   const conversation = useConversation()
   const phase = useConversationState('phase')
   const said = useConversationState('said')
-  const voiceless = useConversationState('speakingTrouble') !== null
+  const handedOver = useSetting('voice') === SCREEN_READER_VOICE
+  const voiceless = useConversationState('speakingTrouble') !== null && !handedOver
   const [closed, setClosed] = useState(phase === 'idle' ? said : '')
   if (phase === 'speaking' && closed) setClosed('')
   return {

@@ -5,11 +5,12 @@ import { saveProfile } from '@/lib/care/setup'
 import { useProfile } from '@/lib/hooks/use-profile'
 import { useSetting, useUpdateSettings } from '@/lib/hooks/use-runtime'
 import { useCare } from '@/lib/hooks/use-services'
-import { WAKE_PHRASE } from '@/lib/ports/voice'
+import { SCREEN_READER_VOICE, WAKE_PHRASE } from '@/lib/ports/voice'
 import { useQuery } from '@tanstack/react-query'
 import Ear from 'lucide-react-native/icons/ear'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import type { ReactNode } from 'react'
+import { ScreenReaderSwitch } from './screen-reader-switch'
 import { SpeechRateField } from './speech-rate-field'
 import { HearingNotice, SpeakingNotice } from './voice-notices'
 
@@ -41,6 +42,7 @@ export function VoiceCard(): ReactNode {
         value={useProfile().speechRate}
         onChange={(speechRate) => saveProfile(care, { speechRate })}
       />
+      <ScreenReaderSwitch />
     </Card>
   )
 }
@@ -52,7 +54,7 @@ function VoiceChoice(): ReactNode {
   const chosen = useSetting('voice')
   const update = useUpdateSettings()
   const { data: voices = [] } = useQuery({ queryKey: ['voices'], queryFn: speaker.voices })
-  if (voices.length < 2) return null
+  if (voices.length < 2 || chosen === SCREEN_READER_VOICE) return null
   const offered = voices.filter(({ id }, at) => at < MOST_VOICES || id === chosen)
   return (
     <ChoiceField

@@ -76,3 +76,6 @@ export const WAKE_PHRASE = 'Hey Clementine'
 
 /** Favoured when no answer is expected, since a few words alone are easily misheard. */
 export const CRIES: string[] = ['help', 'help me', 'I need help', "I've fallen", "I can't breathe"]
+
+/** As the chosen voice, hands her words to a screen reader. A browser cannot detect one. */
+export const SCREEN_READER_VOICE = 'screen-reader'
