@@ -1,8 +1,9 @@
 import { ClientFrame } from '@/components/shell/client-frame'
+import { ScreenStack } from '@/components/shell/screen-stack'
 import { ServicesGate } from '@/components/shell/services-gate'
 import { ProfileContext } from '@/lib/hooks/use-profile'
 import { useSetting } from '@/lib/hooks/use-runtime'
-import { Redirect, Stack } from 'expo-router'
+import { Redirect } from 'expo-router'
 import { use, type ReactNode } from 'react'
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'
@@ -20,7 +21,7 @@ function OnceSetUp(): ReactNode {
   if (!use(ProfileContext)?.setupFinishedAt) return <Redirect href="/welcome" />
   return (
     <ClientFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </ClientFrame>
   )
 }

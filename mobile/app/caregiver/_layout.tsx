@@ -1,5 +1,5 @@
 import { CaregiverGate } from '@/components/caregiver/caregiver-gate'
-import { Stack } from 'expo-router'
+import { ScreenStack } from '@/components/shell/screen-stack'
 import type { ReactNode } from 'react'
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'
@@ -7,7 +7,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'
 export default function CaregiverLayout(): ReactNode {
   return (
     <CaregiverGate>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </CaregiverGate>
   )
 }

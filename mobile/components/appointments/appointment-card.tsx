@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
+import { IconLine } from '@/components/ui/icon-line'
 import { Text } from '@/components/ui/text'
 import type { Appointment, Reminder } from '@/db/schema/core'
 import { useCare } from '@/lib/hooks/use-services'
@@ -34,10 +34,9 @@ export function AppointmentCard({
         {when(startAt)}
       </Text>
       {location ? (
-        <View className="flex-row gap-3">
-          <Icon as={MapPin} color="muted-foreground" size={24} />
-          <Text className="flex-1">{location}</Text>
-        </View>
+        <IconLine as={MapPin} color="muted-foreground" size={24}>
+          <Text>{location}</Text>
+        </IconLine>
       ) : null}
       {notes ? <Text>{notes}</Text> : null}
       {reminders?.length === 0 && (
@@ -51,22 +50,20 @@ export function AppointmentCard({
       {reminders && reminders.length > 0 && (
         <View role="list" aria-label="Reminders" className="gap-2 border-t border-border pt-3">
           {reminders.map((reminder) => (
-            <View role="listitem" key={reminder.id} className="flex-row gap-3">
-              <Icon
-                as={reminder.status === 'fired' ? Check : Bell}
-                color="muted-foreground"
-                size={24}
-              />
-              <View className="flex-1">
-                <Text variant="label">
-                  {leadWords[reminder.offsetMin]} before
-                  {reminder.status === 'fired' ? ', done' : ''}
-                </Text>
-                <Text variant="small" color="muted-foreground">
-                  {when(reminder.fireAt)}
-                </Text>
-              </View>
-            </View>
+            <IconLine
+              role="listitem"
+              key={reminder.id}
+              as={reminder.status === 'fired' ? Check : Bell}
+              color="muted-foreground"
+              size={24}>
+              <Text variant="label">
+                {leadWords[reminder.offsetMin]} before
+                {reminder.status === 'fired' ? ', done' : ''}
+              </Text>
+              <Text variant="small" color="muted-foreground">
+                {when(reminder.fireAt)}
+              </Text>
+            </IconLine>
           ))}
         </View>
       )}

@@ -38,7 +38,10 @@ export function AlertHistory({
   return (
     <View className="gap-3">
       <Text variant="heading">Past alerts</Text>
-      <Fetched query={query} failed="Past alerts could not be fetched">
+      <Fetched
+        keeps={!query.isFetchNextPageError}
+        query={query}
+        failed="Past alerts could not be fetched">
         {(alerts) =>
           alerts.length === 0 ? (
             <Text color="muted-foreground">None in the last 90 days.</Text>

@@ -20,7 +20,7 @@ export function CaregiverGate({ children }: { children: ReactNode }): ReactNode 
 
   if (state === 'opening') {
     return (
-      <Screen kind="root">
+      <Screen kind="root" name="Opening">
         <Waiting />
       </Screen>
     )

@@ -23,7 +23,7 @@ export function ClientTrends({ client }: { client: LinkedClient }): ReactNode {
   return (
     <View className="gap-3">
       <Text variant="heading">Check-ins</Text>
-      <Fetched query={query} failed="Check-ins could not be fetched">
+      <Fetched keeps query={query} failed="Check-ins could not be fetched">
         {({ shared, points }) =>
           shared ? (
             <TrendCharts {...{ points, today, region }} />

@@ -10,16 +10,18 @@ type FetchedProps<T> = {
   query: { data: T | undefined; error: unknown; refetch(): unknown }
   /** The title of the notice when it could not be fetched. */
   failed: string
+  /** What was fetched before will do, so a failed refresh is not worth a notice of its own. */
+  keeps?: boolean
   children(data: T): ReactNode
 }
 
 /** Draws what the server last said. An open alert stays in view when the connection drops. */
-export function Fetched<T>({ query, failed, children }: FetchedProps<T>): ReactNode {
+export function Fetched<T>({ query, failed, keeps, children }: FetchedProps<T>): ReactNode {
   const { data, error } = query
   if (hasStatus(error, 403)) return <NotLinked />
   return (
     <>
-      <Trouble title={failed} error={error}>
+      <Trouble title={failed} error={keeps && data !== undefined ? null : error}>
         <Button variant="outline" label="Try again" onPress={() => query.refetch()} />
       </Trouble>
       {data === undefined ? !error && <Waiting /> : children(data)}

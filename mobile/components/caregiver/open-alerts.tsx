@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Chip } from '@/components/ui/chip'
 import { cn } from '@/components/ui/cn'
-import { Text, useTextScale } from '@/components/ui/text'
+import { Text } from '@/components/ui/text'
 import { tones } from '@/components/ui/tones'
 import { acknowledge, type Overview } from '@/lib/caregiver/requests'
 import { describeWhen } from '@/lib/caregiver/wording'
@@ -64,7 +64,6 @@ function OpenAlert({
       return queries.invalidateQueries({ queryKey: ['overview'] })
     },
   })
-  const roomy = useTextScale() < 1.5
   const kind = kinds[alert.kind]
   return (
     <Card
@@ -84,8 +83,7 @@ function OpenAlert({
       <Trouble title="Not acknowledged yet" error={answer.error} />
       <Button
         label="Acknowledge"
-        size={roomy ? 'regular' : 'small'}
-        className="px-2"
+
         disabled={answer.isPending}
         onPress={() => answer.mutate()}
       />

@@ -19,7 +19,7 @@ export function CoordinatorEditor({ id }: { id?: string }): ReactNode {
   const query = useCoordinators()
   if (query.data) return <Editor key={id} id={id} coordinators={query.data} />
   return (
-    <Screen>
+    <Screen title="Coordinator">
       <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   )
@@ -42,7 +42,7 @@ function Editor({ id, coordinators }: { id?: string; coordinators: Coordinator[]
 
   if (!saved && (id || all.length >= MAX_COORDINATORS)) {
     return (
-      <Screen>
+      <Screen title="Coordinator">
         <EmptyState
           title={id ? 'This coordinator was removed' : 'You have three coordinators'}
           detail={id ? 'They no longer get your alerts.' : 'Remove one to make room for another.'}>

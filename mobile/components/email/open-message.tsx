@@ -1,7 +1,7 @@
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
+import { IconLine } from '@/components/ui/icon-line'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import type { Care } from '@/lib/care/context'
@@ -55,10 +55,9 @@ export function OpenMessage({ message }: { message: MailMessage }): ReactNode {
       <Card title={message.subject || 'No subject'}>
         <Text selectable>{body}</Text>
         {attached ? (
-          <View className="flex-row gap-3 border-t border-border pt-4">
-            <Icon as={Paperclip} color="muted-foreground" />
+          <IconLine as={Paperclip} color="muted-foreground" className="border-t border-border pt-4">
             <Text variant="small">{attached}</Text>
-          </View>
+          </IconLine>
         ) : null}
       </Card>
       <Button

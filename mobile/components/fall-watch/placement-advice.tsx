@@ -1,18 +1,16 @@
 import { Card } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
+import { IconLine } from '@/components/ui/icon-line'
 import { Text } from '@/components/ui/text'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 export function PlacementAdvice(): ReactNode {
   return (
     <Card title="Where to stand the phone">
       {ADVICE.map((line) => (
-        <View key={line} className="flex-row gap-3">
-          <Icon as={Check} color="success" />
-          <Text className="flex-1">{line}</Text>
-        </View>
+        <IconLine key={line} as={Check} color="success">
+          <Text>{line}</Text>
+        </IconLine>
       ))}
       <Text variant="small" color="muted-foreground">
         No picture is kept or sent. I can miss a fall, so call for help if you need it.

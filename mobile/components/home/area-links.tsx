@@ -1,6 +1,6 @@
 import { cn } from '@/components/ui/cn'
 import { IconTile } from '@/components/ui/icon'
-import { Text, useTextScale } from '@/components/ui/text'
+import { Text, useRoomy, useTextScale } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import { router } from 'expo-router'
 import BookHeart from 'lucide-react-native/icons/book-heart'
@@ -18,18 +18,22 @@ import { useWindowDimensions, View } from 'react-native'
 
 export function AreaLinks(): ReactNode {
   const paired = useWindowDimensions().width / useTextScale() >= 350
+  const roomy = useRoomy()
   return (
     <View role="navigation" aria-label="Areas" className="flex-row flex-wrap gap-3">
+      <Text variant="heading" className="basis-full">
+        Go to
+      </Text>
       {AREAS.map(({ label, path, icon }) => (
         <Touchable
           key={path}
           className={cn(
             'grow items-center gap-3 rounded-lg border border-input bg-card',
-            paired ? 'basis-2/5 px-1 py-4' : 'basis-full flex-row flex-wrap p-3'
+            paired ? 'basis-2/5 px-1 py-4' : 'min-h-[72px] basis-full flex-row p-3'
           )}
           onPress={() => router.navigate(path)}>
-          <IconTile as={icon} />
-          <Text variant="strong" className={cn(paired && 'text-center')}>
+          {roomy && <IconTile as={icon} />}
+          <Text variant="button" className={cn(paired && 'text-center')}>
             {label}
           </Text>
         </Touchable>

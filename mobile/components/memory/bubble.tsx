@@ -1,6 +1,6 @@
 import { cn } from '@/components/ui/cn'
 import { Icon } from '@/components/ui/icon'
-import { Text, useTextScale } from '@/components/ui/text'
+import { Text, useRoomy } from '@/components/ui/text'
 import { Touchable } from '@/components/ui/touchable'
 import type { Message, MessageSource } from '@/db/schema/memory'
 import ExternalLink from 'lucide-react-native/icons/external-link'
@@ -35,7 +35,7 @@ export function Bubble({ message, note }: { message: Message; note?: string }): 
 }
 
 function SourceLink({ source }: { source: MessageSource }): ReactNode {
-  const roomy = useTextScale() < 1.5
+  const roomy = useRoomy()
   return (
     <Touchable
       role="link"

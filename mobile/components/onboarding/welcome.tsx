@@ -3,14 +3,14 @@ import { RestoreButton } from '@/components/records/restore-button'
 import { WipeNotice } from '@/components/records/wipe-notice'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
-import { Icon } from '@/components/ui/icon'
+import { IconLine } from '@/components/ui/icon-line'
 import { Screen } from '@/components/ui/screen'
 import { Text } from '@/components/ui/text'
 import { goToSetupStep } from '@/lib/care/setup'
 import { useCare } from '@/lib/hooks/use-services'
 import { router } from 'expo-router'
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import Check from 'lucide-react-native/icons/check'
-import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
@@ -19,6 +19,7 @@ export function Welcome(): ReactNode {
   return (
     <Screen
       kind="root"
+      name="Welcome"
       footer={
         <>
           <Button label="Start setup" onPress={() => goToSetupStep(care, 1)} />
@@ -60,9 +61,8 @@ export function Welcome(): ReactNode {
 
 function Point({ stays, children }: { stays?: boolean; children: string }): ReactNode {
   return (
-    <View className="flex-row gap-3">
-      <Icon as={stays ? Check : X} color={stays ? 'success' : 'primary'} />
-      <Text className="flex-1">{children}</Text>
-    </View>
+    <IconLine as={stays ? Check : ArrowUpRight} color={stays ? 'success' : 'primary'}>
+      <Text>{children}</Text>
+    </IconLine>
   )
 }

@@ -1,7 +1,6 @@
-import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Chip } from '@/components/ui/chip'
-import { IconTile } from '@/components/ui/icon'
+import { StatusHeading } from '@/components/ui/status-heading'
 import { Text } from '@/components/ui/text'
 import { usePermission } from '@/lib/hooks/use-permission'
 import { useRuntime } from '@/lib/hooks/use-runtime'
@@ -12,43 +11,26 @@ import Camera from 'lucide-react-native/icons/camera'
 import Check from 'lucide-react-native/icons/check'
 import Mic from 'lucide-react-native/icons/mic'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { PermissionButton } from './permission-button'
 
 export function PermissionCard({ name }: { name: PermissionName }): ReactNode {
-  const { state, turnOn } = usePermission(name)
+  const { state } = usePermission(name)
   const { openSettings } = useRuntime().adapters.permissions
   const { title, icon, reason, without } = WORDS[name]
   const action = state === 'unasked' ? 'Allow' : openSettings ? 'Open settings' : 'Check again'
   return (
     <Card role="group" aria-label={title} className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-3">
-        <IconTile as={icon} />
-        <Text variant="strong" className="grow">
-          {title}
-        </Text>
+      <StatusHeading title={title} icon={icon}>
         {state === 'granted' ? (
           <Chip tone="success" icon={Check} label="On" />
         ) : (
           <Chip label={state === 'unavailable' ? 'Not available' : 'Off'} />
         )}
-      </View>
+      </StatusHeading>
       <Text variant="small" color="muted-foreground" aria-live="polite">
         {state === 'granted' ? reason : `${reason} ${without}`}
       </Text>
-      {state === 'blocked' && !openSettings && (
-        <Text variant="small">
-          Your browser has blocked this. Allow it from the icon beside the page&apos;s address.
-        </Text>
-      )}
-      {(state === 'unasked' || state === 'blocked') && (
-        <Button
-          variant="outline"
-          size="small"
-          label={action}
-          aria-label={`${action}: ${title}`}
-          onPress={turnOn}
-        />
-      )}
+      <PermissionButton name={name} label={action} aria-label={`${action}: ${title}`} />
     </Card>
   )
 }

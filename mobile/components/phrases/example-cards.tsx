@@ -15,12 +15,11 @@ import { View } from 'react-native'
 
 export function ExampleCards(): ReactNode {
   return Object.entries(EXAMPLES).map(([topic, examples]) => (
-    // Nothing here is a control, so the cards take focus to let a keyboard scroll the page.
     <Card
       key={topic}
       role="group"
       aria-label={topic}
-      tabIndex={0}
+
       title={topic}
       icon={ICONS[topic as ExampleTopic]}>
       <View role="list" className="gap-3">

@@ -1,15 +1,20 @@
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
-import { ListGroup, ListRow } from '@/components/ui/list'
+import { cn } from '@/components/ui/cn'
+import { ListGroup } from '@/components/ui/list'
 import { Loaded } from '@/components/ui/loaded'
-import { Text } from '@/components/ui/text'
+import { StatusHeading } from '@/components/ui/status-heading'
+import { Text, useRoomy } from '@/components/ui/text'
 import { tones } from '@/components/ui/tones'
+import type { Finding } from '@/lib/care/protection'
 import { useCare, useConversation } from '@/lib/hooks/use-services'
-import { capitalise, formatCount } from '@/lib/rules/format'
+import { formatCount } from '@/lib/rules/format'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { useEffect, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { FixButton } from './fix-button'
+import { safeguards } from './safeguards'
 import { useCheckNow, useFindings } from './use-protection'
 
 export function ProtectionList(): ReactNode {
@@ -41,28 +46,39 @@ export function ProtectionList(): ReactNode {
             <Button label="Check now" onPress={checkNow} />
           </Banner>
           <ListGroup>
-            {findings.map(({ safeguard, found, fix }) => (
-              <ListRow
-                key={safeguard}
-                title={safeguard === 'server' ? 'Connection' : capitalise(safeguard)}
-                detail={found}
-                trailing={
-                  fix ? undefined : <Chip tone="success" icon={tones.success.icon} label="OK" />
-                }>
-                {fix ? (
-                  <>
-                    <Text variant="label" color="warning">
-                      {fix}
-                    </Text>
-                    <FixButton safeguard={safeguard} />
-                  </>
-                ) : null}
-              </ListRow>
+            {findings.map((finding) => (
+              <FindingRow key={finding.safeguard} {...finding} />
             ))}
           </ListGroup>
           <Button variant="outline" icon={Volume2} label="Test the sound" onPress={testSound} />
         </>
       )}
     </Loaded>
+  )
+}
+
+function FindingRow({ safeguard, found, fix }: Finding): ReactNode {
+  const tone = fix ? 'warning' : 'success'
+  return (
+    <View className={cn('gap-3', useRoomy() ? 'p-4' : 'p-3')}>
+      <StatusHeading {...safeguards[safeguard]}>
+        <Chip
+          tone={tone}
+          icon={fix ? undefined : tones.success.icon}
+          label={fix ? 'Not OK' : 'OK'}
+        />
+      </StatusHeading>
+      <Text variant="small" color="muted-foreground">
+        {found}
+      </Text>
+      {fix ? (
+        <>
+          <Text variant="label" color="warning">
+            {fix}
+          </Text>
+          <FixButton safeguard={safeguard} />
+        </>
+      ) : null}
+    </View>
   )
 }

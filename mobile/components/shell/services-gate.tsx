@@ -46,7 +46,7 @@ function WithProfile({ children }: { children: ReactNode }): ReactNode {
 
 function Opening(): ReactNode {
   return (
-    <Screen kind="root">
+    <Screen kind="root" name="Opening">
       <Waiting />
     </Screen>
   )

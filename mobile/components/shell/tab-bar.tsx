@@ -19,6 +19,7 @@ export function TabBar({
   return (
     <View
       role="navigation"
+      aria-label="Tabs"
       className="border-t border-border bg-card"
       style={{ paddingBottom: useSafeAreaInsets().bottom }}>
       <View role="tablist" className="w-full max-w-2xl flex-row self-center">

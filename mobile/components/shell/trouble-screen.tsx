@@ -8,13 +8,13 @@ type TroubleScreenProps = { title: string; detail: string; children: ReactNode }
 
 export function TroubleScreen({ title, detail, children }: TroubleScreenProps): ReactNode {
   return (
-    <Screen kind="root" footer={children}>
+    <Screen kind="root" name={title} footer={children}>
       <View className="grow items-center justify-center gap-4">
         <Mark size={112} />
-        <Text variant="title" className="text-center">
+        <Text variant="title" className="max-w-full text-center">
           {title}
         </Text>
-        <Text color="muted-foreground" className="text-center">
+        <Text color="muted-foreground" className="max-w-full text-center">
           {detail}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
 import { cn } from '@/components/ui/cn'
 import { ListGroup, ListRow } from '@/components/ui/list'
-import { Text, useTextScale } from '@/components/ui/text'
+import { Text, useRoomy } from '@/components/ui/text'
 import type { Appointment } from '@/db/schema/core'
 import { useCare } from '@/lib/hooks/use-services'
 import { capitalise } from '@/lib/rules/format'
@@ -25,7 +25,7 @@ export function Timeline({
   onChoose,
 }: Shared & { entries: TimelineEntry[] }): ReactNode {
   const region = useCare().region()
-  const roomy = useTextScale() < 1.5
+  const roomy = useRoomy()
   return (
     <View>
       {entries.map((entry) => {

@@ -4,7 +4,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { cn } from './cn'
 import { Icon } from './icon'
-import { Text, type TextVariant } from './text'
+import { Text, useRoomy, type TextVariant } from './text'
 import { Touchable, type TouchableProps } from './touchable'
 
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
@@ -22,9 +22,11 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactNode {
+  // A tick is kept at any size, since it says that a choice is on.
+  const roomy = useRoomy() || size === 'bar' || props.role === 'checkbox'
   return (
-    <Touchable className={cn(shape({ variant, size }), className)} {...props}>
-      {icon && (
+    <Touchable className={cn(shape({ variant, size }), !roomy && 'px-2', className)} {...props}>
+      {icon && roomy && (
         <Icon
           as={icon}
           color={INK[variant]}
@@ -46,6 +48,7 @@ const shape = cva('max-w-full flex-row items-center justify-center gap-2 rounded
       destructive: 'bg-destructive',
       outline: 'border-2 border-input bg-card',
       caution: 'border-2 border-destructive bg-card',
+      warning: 'border-2 border-warning bg-card',
       ghost: 'active:bg-accent',
     },
     size: {
@@ -64,13 +67,14 @@ const INK = {
   destructive: 'destructive-foreground',
   outline: 'foreground',
   caution: 'destructive',
+  warning: 'warning',
   ghost: 'primary',
 } satisfies Record<string, ColorName>
 
 const LETTERING = {
   bar: 'bar',
-  small: 'label',
-  regular: 'strong',
+  small: 'small-button',
+  regular: 'button',
   answer: 'title',
   huge: 'display',
 } satisfies Record<string, TextVariant>

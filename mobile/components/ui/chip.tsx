@@ -17,7 +17,7 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactNode {
         border
       )}>
       {icon && <Icon as={icon} color={color} size={18} />}
-      <Text variant="label" color={color}>
+      <Text variant="small-button" color={color}>
         {label}
       </Text>
     </View>

@@ -4,7 +4,8 @@ import { View } from 'react-native'
 import { cn } from './cn'
 import { attempt } from './failure'
 import { Field, type FieldProps } from './field'
-import { Text } from './text'
+import { pressOnSpace, type KeyEvent } from './space-key'
+import { Text, useRoomy } from './text'
 
 export type Choice<T> = { value: T; label: string; hint?: string }
 
@@ -24,12 +25,14 @@ export function ChoiceField<T extends string | number>({
   choices,
   compact,
 }: ChoiceFieldProps<T>): ReactNode {
+  const roomy = useRoomy()
+  const choose = (at: number): void => void attempt(() => onChange(choices[at].value))
   return (
     <Field label={label} hint={hint} error={error}>
       <RadioGroup.Root
         aria-label={label}
         value={String(choices.findIndex((choice) => choice.value === value))}
-        onValueChange={(at) => void attempt(() => onChange(choices[Number(at)].value))}
+        onValueChange={(at) => choose(Number(at))}
         className={cn('gap-2', compact && 'flex-row flex-wrap')}>
         {choices.map((choice, at) => {
           const chosen = choice.value === value
@@ -38,14 +41,17 @@ export function ChoiceField<T extends string | number>({
               key={choice.value}
               value={String(at)}
               aria-label={choice.label}
+              {...{ onKeyDown: (key: KeyEvent) => pressOnSpace(key, () => choose(at)) }}
               className={cn(
                 'min-h-16 min-w-16 max-w-full flex-row items-center justify-center gap-3 rounded-lg border-2 px-4 py-2 active:opacity-70',
+                (compact || !roomy) && 'gap-2 px-2',
+                compact && (choices.length > 4 ? 'w-[22.5%]' : 'grow'),
                 chosen
                   ? ['border-primary', compact ? 'bg-primary' : 'bg-accent']
                   : 'border-input bg-card'
               )}>
               {compact ? (
-                <Text variant="strong" color={chosen ? 'primary-foreground' : 'foreground'}>
+                <Text variant="button" color={chosen ? 'primary-foreground' : 'foreground'}>
                   {choice.label}
                 </Text>
               ) : (

@@ -1,16 +1,17 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog'
-import type { ReactNode } from 'react'
-import { Platform, ScrollView, useWindowDimensions } from 'react-native'
+import { useRef, type ReactNode } from 'react'
+import { Platform, ScrollView, useWindowDimensions, type Text as PlainText } from 'react-native'
 import { Button } from './button'
 import { cn } from './cn'
+import { moveFocusTo, returnFocus } from './focus'
 import { useTopPrompt } from './prompt-stack'
-import { Text } from './text'
+import { Text, useRoomy } from './text'
 
 type DialogProps = {
   open: boolean
   title: string
   detail: string
-  /** The safe way out, which has the focus. */
+  /** The safe way out. */
   closeLabel?: string
   onClose(): void
   /** The dialog closes once this has succeeded. */
@@ -29,10 +30,18 @@ export function Dialog({
   overPrompts,
   children,
 }: DialogProps): ReactNode {
+  const heading = useRef<PlainText>(null)
   const { height } = useWindowDimensions()
+  const roomy = useRoomy()
   // A dialog traps touch and focus, so it stands aside for a dose or safety prompt.
   const covered = useTopPrompt() !== null && !overPrompts
   if (!open || covered) return null
+
+  // The focus would go to the last button, and scroll a long question out of sight.
+  function startAtTheQuestion(event: Event): void {
+    event.preventDefault()
+    if (heading.current) moveFocusTo(heading.current)
+  }
 
   async function accept(): Promise<void> {
     await confirm?.onPress()
@@ -44,16 +53,20 @@ export function Dialog({
       <AlertDialog.Portal>
         <AlertDialog.Overlay
           className={cn(
-            'inset-0 z-50 items-center justify-center bg-black/60 p-4',
+            'inset-0 z-50 items-center justify-center bg-black/60',
+            roomy ? 'p-4' : 'p-2',
             Platform.OS === 'web' ? 'fixed' : 'absolute'
           )}>
-          <AlertDialog.Content className="w-full max-w-lg rounded-lg border border-border bg-popover">
+          <AlertDialog.Content
+            onOpenAutoFocus={startAtTheQuestion}
+            onCloseAutoFocus={returnFocus}
+            className="w-full max-w-lg rounded-lg border border-border bg-popover">
             <ScrollView
               style={{ maxHeight: height * 0.85 }}
-              contentContainerClassName="gap-4 p-5"
+              contentContainerClassName={cn('gap-4', roomy ? 'p-5' : 'p-3')}
               keyboardShouldPersistTaps="handled">
               <AlertDialog.Title asChild>
-                <Text variant="heading" aria-level={2}>
+                <Text ref={heading} variant="heading" aria-level={2}>
                   {title}
                 </Text>
               </AlertDialog.Title>
@@ -69,7 +82,7 @@ export function Dialog({
                 />
               )}
               <AlertDialog.Cancel className="min-h-16 items-center justify-center rounded-lg border-2 border-input bg-card px-5 py-2 active:opacity-70">
-                <Text variant="strong" className="text-center">
+                <Text variant="button" className="text-center">
                   {closeLabel}
                 </Text>
               </AlertDialog.Cancel>

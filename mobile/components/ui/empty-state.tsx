@@ -1,15 +1,17 @@
 import { Mark } from '@/components/brand/mark'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Text } from './text'
+import { cn } from './cn'
+import { Text, useRoomy } from './text'
 
 type EmptyStateProps = { title: string; detail: string; children?: ReactNode }
 
 /** Children are the one next step. */
 export function EmptyState({ title, detail, children }: EmptyStateProps): ReactNode {
+  const roomy = useRoomy()
   return (
-    <View className="items-center gap-3 px-2 py-10">
-      <Mark size={88} />
+    <View className={cn('items-center gap-3', roomy ? 'py-10' : 'py-2')}>
+      {roomy && <Mark size={88} />}
       <Text variant="heading" className="max-w-full text-center">
         {title}
       </Text>

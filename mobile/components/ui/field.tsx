@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { use, useEffect, useRef, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { use, useEffect, useId, useRef, type ReactNode } from 'react'
+import { Platform, View } from 'react-native'
 import { cn } from './cn'
-import { Icon } from './icon'
+import { IconLine } from './icon-line'
 import { Reveal } from './reveal'
 import { Text } from './text'
 
@@ -14,9 +14,13 @@ export type FieldProps<T> = {
   onChange(value: T): unknown
 }
 
-type FrameProps = Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'> & { children: ReactNode }
+type FrameProps = Pick<FieldProps<unknown>, 'label' | 'hint' | 'error'> & {
+  /** From `useDescription`. */
+  id?: string
+  children: ReactNode
+}
 
-export function Field({ label, hint, error, children }: FrameProps): ReactNode {
+export function Field({ id, label, hint, error, children }: FrameProps): ReactNode {
   const frame = useRef<View>(null)
   const reveal = use(Reveal)
   const wrong = Boolean(error)
@@ -28,22 +32,34 @@ export function Field({ label, hint, error, children }: FrameProps): ReactNode {
       <View>
         <Text variant="strong">{label}</Text>
         {hint ? (
-          <Text variant="small" color="muted-foreground">
+          <Text id={id && `${id}-hint`} variant="small" color="muted-foreground">
             {hint}
           </Text>
         ) : null}
       </View>
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" className="flex-row gap-2">
-          <Icon as={CircleAlert} color="destructive" size={22} />
-          <Text variant="label" color="destructive">
+        <IconLine role="alert" aria-live="polite" as={CircleAlert} color="destructive" size={22}>
+          <Text id={id && `${id}-error`} variant="label" color="destructive">
             {error}
           </Text>
-        </View>
+        </IconLine>
       ) : null}
     </View>
   )
+}
+
+/** Has a screen reader read a field's hint and error with its control. */
+export function useDescription(hint?: string, error?: string): [id: string, props: object] {
+  const id = useId()
+  const ids = [error && `${id}-error`, hint && `${id}-hint`].filter(Boolean).join(' ')
+  const words = [error, hint].filter(Boolean).join(' ')
+  return [
+    id,
+    words
+      ? { 'aria-describedby': ids, ...(Platform.OS !== 'web' && { accessibilityHint: words }) }
+      : {},
+  ]
 }
 
 export function boxClass(error?: string): string {

@@ -4,14 +4,20 @@ import { Children, isValidElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from './cn'
 import { Icon, IconTile } from './icon'
-import { Text, useTextScale } from './text'
+import { Text, useRoomy, type TextProps } from './text'
 import { Touchable } from './touchable'
 
+type ListGroupProps = { title?: string; titleRef?: TextProps['ref']; children: ReactNode }
+
 /** Rows in one card, under an optional heading. */
-export function ListGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+export function ListGroup({ title, titleRef, children }: ListGroupProps): ReactNode {
   return (
     <View className="gap-2">
-      {title ? <Text variant="heading">{title}</Text> : null}
+      {title ? (
+        <Text ref={titleRef} variant="heading">
+          {title}
+        </Text>
+      ) : null}
       <View role="list" aria-label={title} className="rounded-lg border border-border bg-card">
         {Children.toArray(children).map((row, at) => (
           <View
@@ -45,8 +51,11 @@ export function ListRow({
   children,
   onPress,
 }: ListRowProps): ReactNode {
-  const roomy = useTextScale() < 1.5
-  const className = 'min-h-[72px] flex-row items-center gap-3 rounded-lg px-4 py-3'
+  const roomy = useRoomy()
+  const className = cn(
+    'min-h-[72px] flex-row items-center gap-3 rounded-lg py-3',
+    roomy ? 'px-4' : 'px-3'
+  )
   const content = (
     <>
       {icon && roomy && <IconTile as={icon} />}
@@ -67,7 +76,7 @@ export function ListRow({
   )
   if (!onPress) return <View className={className}>{content}</View>
   return (
-    <Touchable className={className} onPress={onPress}>
+    <Touchable className={cn(className, !roomy && 'gap-0 pr-0')} onPress={onPress}>
       {content}
       <Icon as={ChevronRight} color="muted-foreground" />
     </Touchable>

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native'
 import { Banner } from './banner'
 import { Button } from './button'
 import { Text } from './text'
+import { useStill } from './use-still'
 
 type LoadedProps<T> = { query: UseQueryResult<T>; children: (data: T) => ReactNode }
 
@@ -23,7 +24,13 @@ export function Loaded<T>({ query, children }: LoadedProps<T>): ReactNode {
 export function Waiting({ label = 'One moment' }: { label?: string }): ReactNode {
   return (
     <View className="items-center gap-3 py-10">
-      <ActivityIndicator aria-label={label} size="large" color={useColors().primary} />
+      <ActivityIndicator
+        aria-label={label}
+        animating={!useStill()}
+        hidesWhenStopped={false}
+        size="large"
+        color={useColors().primary}
+      />
       <Text color="muted-foreground">{label}</Text>
     </View>
   )

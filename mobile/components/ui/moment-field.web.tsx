@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { attempt } from './failure'
-import { boxClass, Field } from './field'
+import { boxClass, Field, useDescription } from './field'
 import type { MomentFieldProps } from './moment-field'
 import { useTextStyle } from './text'
 
@@ -14,8 +14,9 @@ export function MomentField({
   ref,
 }: MomentFieldProps): ReactNode {
   const { fontFamily, fontSize } = useTextStyle('body')
+  const [id, description] = useDescription(hint, error)
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field id={id} label={label} hint={hint} error={error}>
       <input
         ref={ref}
         type={mode}
@@ -23,6 +24,7 @@ export function MomentField({
         max={mode === 'date' ? '9999-12-31' : undefined}
         aria-label={label}
         aria-invalid={Boolean(error)}
+        {...description}
         className={boxClass(error)}
         // The browser's control cannot wrap, so it grows only as far as the window allows.
         style={{ fontFamily, fontSize: `min(${fontSize}px, 9vw)` }}

@@ -1,7 +1,8 @@
 import type { Rank } from '@/lib/replies/types'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useFront } from './focus'
 import { useIsTopPrompt } from './prompt-stack'
 
 type PromptProps = { label: string; rank: Rank; children: ReactNode }
@@ -13,10 +14,10 @@ export function Prompt({ rank, ...props }: PromptProps): ReactNode {
 
 function Cover({ label, children }: Omit<PromptProps, 'rank'>): ReactNode {
   const insets = useSafeAreaInsets()
-  const cover = useRef<View>(null)
+  const cover = useFront(label, true)
   useEffect(() => {
     Keyboard.dismiss()
-    if (Platform.OS === 'web') return cover.current?.focus()
+    if (Platform.OS === 'web') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true)
     return () => subscription.remove()
   }, [])
@@ -24,7 +25,8 @@ function Cover({ label, children }: Omit<PromptProps, 'rank'>): ReactNode {
     <View
       ref={cover}
       role="alertdialog"
-      aria-modal
+      // In a browser the rest is inert already, and this would silence her words for a screen reader.
+      aria-modal={Platform.OS !== 'web'}
       aria-label={label}
       tabIndex={-1}
       className="absolute inset-0 bg-background"

@@ -1,5 +1,5 @@
 import { Wordmark } from '@/components/brand/wordmark'
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import {
   createContext,
@@ -10,24 +10,35 @@ import {
   type Context,
   type ReactNode,
 } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type HostInstance,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './button'
 import { cn } from './cn'
+import { useFront } from './focus'
+import { useTopPrompt } from './prompt-stack'
 import { Reveal } from './reveal'
-import { Text } from './text'
+import { Text, useTextScale } from './text'
 
 /** What a layout puts on each of its screens: `action` at the top right, `dock` at the foot. */
 export const ScreenExtras: Context<{ action?: ReactNode; dock?: ReactNode }> = createContext({})
 
-type ScreenProps = {
-  title?: string
+/** `name` is for a screen that draws its own heading. */
+type Named = { title: string; name?: never } | { title?: never; name: string }
+
+type ScreenProps = Named & {
   subtitle?: string
   /** `page` has a Back button. `root` has the wordmark, and so does `tab`, above the tab bar. */
   kind?: 'page' | 'root' | 'tab'
   /** In place of the layout's. */
   action?: ReactNode
-  /** Pinned under the scrolling content. */
+  /** Pinned under the scrolling content, or at its end where the window is too short. */
   footer?: ReactNode
   hideDock?: boolean
   wide?: boolean
@@ -38,6 +49,7 @@ type ScreenProps = {
 
 export function Screen({
   title,
+  name,
   subtitle,
   kind = 'page',
   action,
@@ -50,12 +62,22 @@ export function Screen({
   const insets = useSafeAreaInsets()
   const extras = use(ScreenExtras)
   const column = cn('w-full self-center px-4', wide ? 'max-w-6xl' : 'max-w-2xl')
+  const current = useIsFocused()
+  const covered = useTopPrompt() !== null
+  const frame = useFront(title ?? name, current && !covered)
+  const pinned = useWindowDimensions().height >= 200 + 260 * useTextScale()
+  const foot = footer ? (
+    <View className="border-t border-border bg-card">
+      <View className={cn(column, 'gap-3 py-3')}>{footer}</View>
+    </View>
+  ) : null
+
   const scroller = useRef<ScrollView>(null)
   const content = useRef<View>(null)
   const revealing = useRef(false)
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [scrollKey])
   // Of several errors that appear together, the first asks first.
-  const reveal = useCallback((view: View) => {
+  const reveal = useCallback((view: HostInstance) => {
     if (revealing.current || !content.current) return
     revealing.current = true
     queueMicrotask(() => (revealing.current = false))
@@ -66,9 +88,12 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View
+        ref={frame}
         role="main"
         className="flex-1 bg-background"
         style={{
+          // A browser leaves the other tabs under this one, where the keyboard would reach them.
+          display: current || Platform.OS !== 'web' ? 'flex' : 'none',
           paddingTop: insets.top,
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -93,6 +118,9 @@ export function Screen({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           ref={scroller}
+          // So that a keyboard can scroll a screen that has no controls.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          className="web:!-outline-offset-4"
           contentContainerClassName="grow">
           <View ref={content} className={cn(column, 'grow gap-5 pb-8 pt-1')}>
             {title ? (
@@ -103,12 +131,9 @@ export function Screen({
             ) : null}
             <Reveal value={reveal}>{children}</Reveal>
           </View>
+          {!pinned && foot}
         </ScrollView>
-        {footer ? (
-          <View className="border-t border-border bg-card">
-            <View className={cn(column, 'gap-3 py-3')}>{footer}</View>
-          </View>
-        ) : null}
+        {pinned && foot}
         {!hideDock && extras.dock}
       </View>
     </KeyboardAvoidingView>

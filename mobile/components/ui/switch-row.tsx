@@ -4,9 +4,10 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { cn } from './cn'
 import { attempt } from './failure'
-import type { FieldProps } from './field'
+import { useDescription, type FieldProps } from './field'
 import { Icon } from './icon'
-import { Text } from './text'
+import { pressOnSpace } from './space-key'
+import { Text, useRoomy } from './text'
 
 /** The whole row is the switch. */
 export function SwitchRow({
@@ -16,18 +17,23 @@ export function SwitchRow({
   onChange,
   disabled,
 }: FieldProps<boolean> & { disabled?: boolean }): ReactNode {
+  const [id, description] = useDescription(hint)
+  const roomy = useRoomy()
   return (
-    <View>
+    <View className={cn(!roomy && 'gap-2')}>
       <Switch.Root
+        {...description}
+        onKeyDown={pressOnSpace}
         aria-label={label}
         checked={value}
         disabled={disabled}
         onCheckedChange={(checked) => void attempt(() => onChange(checked))}
         className={cn(
-          'min-h-14 flex-row items-center gap-3 rounded-lg active:opacity-70',
+          'min-h-14 gap-3 rounded-lg active:opacity-70',
+          roomy && 'flex-row items-center',
           disabled && 'opacity-50'
         )}>
-        <Text variant="strong" className="flex-1">
+        <Text variant="strong" className={cn(roomy && 'flex-1')}>
           {label}
         </Text>
         <View
@@ -45,7 +51,7 @@ export function SwitchRow({
         </View>
       </Switch.Root>
       {hint ? (
-        <Text variant="small" color="muted-foreground">
+        <Text id={`${id}-hint`} variant="small" color="muted-foreground">
           {hint}
         </Text>
       ) : null}

@@ -2,16 +2,17 @@ import { useColors } from '@/lib/hooks/use-colors'
 import type { ReactNode, Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { cn } from './cn'
-import { boxClass, Field, type FieldProps } from './field'
+import { boxClass, Field, useDescription, type FieldProps } from './field'
 import { useTextStyle } from './text'
 
 type TextFieldProps = FieldProps<string> &
   Omit<TextInputProps, 'value' | 'onChange'> & { ref?: Ref<TextInput> }
 
 export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
+  const [id, description] = useDescription(hint, props.error)
   return (
-    <Field label={props.label} hint={hint} error={props.error}>
-      <TextBox {...props} />
+    <Field id={id} label={props.label} hint={hint} error={props.error}>
+      <TextBox {...description} {...props} />
     </Field>
   )
 }

@@ -1,11 +1,11 @@
 import { useColors, type ColorName } from '@/lib/hooks/use-colors'
 import { useSetting } from '@/lib/hooks/use-runtime'
-import type { ComponentProps, ReactNode } from 'react'
-import { PixelRatio, Text as PlainText, type TextStyle } from 'react-native'
+import type { ComponentPropsWithRef, ReactNode } from 'react'
+import { PixelRatio, Text as PlainText, useWindowDimensions, type TextStyle } from 'react-native'
 
 export type TextVariant = keyof typeof TYPE
 
-export type TextProps = ComponentProps<typeof PlainText> & {
+export type TextProps = ComponentPropsWithRef<typeof PlainText> & {
   variant?: TextVariant
   color?: ColorName
 }
@@ -43,17 +43,25 @@ export function useTextScale(): number {
   return Math.min(2, Math.max(useSetting('textScale'), PixelRatio.getFontScale()))
 }
 
+/** False when the text is so large for the window that decoration must give way to words. */
+export function useRoomy(): boolean {
+  return useWindowDimensions().width / useTextScale() >= 280
+}
+
 // Font, size, size at 200% and leading. Large text grows less, so its words still fit a phone.
 const TYPE = {
   countdown: ['Fraunces_600SemiBold', 72, 88, 1.15],
   display: ['Fraunces_600SemiBold', 40, 46, 1.2],
-  title: ['Fraunces_600SemiBold', 32, 42, 1.2],
-  heading: ['Fraunces_600SemiBold', 24, 40, 1.25],
+  title: ['Fraunces_600SemiBold', 32, 40, 1.2],
+  heading: ['Fraunces_600SemiBold', 24, 37, 1.25],
   large: ['Geist_600SemiBold', 22, 40, 1.3],
   strong: ['Geist_600SemiBold', 20, 40, 1.3],
   body: ['Geist_400Regular', 20, 40, 1.4],
   small: ['Geist_400Regular', 18, 36, 1.35],
   label: ['Geist_600SemiBold', 18, 36, 1.3],
+  button: ['Geist_600SemiBold', 20, 32, 1.3],
+  'small-button': ['Geist_600SemiBold', 18, 30, 1.3],
+  caption: ['Geist_400Regular', 18, 28, 1.3],
   bar: ['Geist_600SemiBold', 18, 24, 1.25],
 } as const
 

@@ -2,6 +2,7 @@ import { useRef, useState, type ComponentProps, type ReactNode } from 'react'
 import { Pressable, type GestureResponderEvent } from 'react-native'
 import { cn } from './cn'
 import { attempt } from './failure'
+import { pressOnSpace, type KeyEvent } from './space-key'
 
 export type TouchableProps = Omit<ComponentProps<typeof Pressable>, 'onPress'> & {
   /** May be async. Taps are ignored until it ends, and a failure is shown. */
@@ -14,9 +15,9 @@ export function Touchable({ onPress, repeatable, className, ...props }: Touchabl
   const working = useRef(false)
   const [busy, setBusy] = useState(false)
 
-  async function press(event: GestureResponderEvent): Promise<void> {
+  async function press(event?: GestureResponderEvent): Promise<void> {
     if (repeatable) return attempt(onPress)
-    if (isSecondTap(event) || working.current) return
+    if ((event && isSecondTap(event)) || working.current) return
     working.current = true
     setBusy(true)
     await attempt(onPress)
@@ -35,6 +36,9 @@ export function Touchable({ onPress, repeatable, className, ...props }: Touchabl
         className
       )}
       onPress={press}
+      {...((props.role === 'tab' || props.role === 'checkbox') && {
+        onKeyDown: (key: KeyEvent) => pressOnSpace(key, press),
+      })}
       {...props}
     />
   )

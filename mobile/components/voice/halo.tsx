@@ -1,8 +1,8 @@
+import { useStill } from '@/components/ui/use-still'
 import { useColors } from '@/lib/hooks/use-colors'
 import { useConversation } from '@/lib/hooks/use-services'
-import { useQuery } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
-import { AccessibilityInfo, Animated, Platform } from 'react-native'
+import { Animated, Platform } from 'react-native'
 
 /** Rings around the talk button, which swell with the person's voice. */
 export function Halo({ size, lit }: { size: number; lit: boolean }): ReactNode {
@@ -35,10 +35,8 @@ const RINGS = [
 function useSwell(): Animated.Value {
   const { state } = useConversation()
   const [swell] = useState(() => new Animated.Value(0))
-  const { data: still = true } = useQuery({
-    queryKey: ['reduce-motion'],
-    queryFn: () => AccessibilityInfo.isReduceMotionEnabled(),
-  })
+  const still = useStill()
+
   useEffect(() => {
     if (still) return swell.setValue(0)
     return state.subscribe(({ level }, before) => {

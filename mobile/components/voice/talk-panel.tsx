@@ -4,7 +4,7 @@ import { useConversationState } from '@/lib/hooks/use-conversation-state'
 import { useConversation } from '@/lib/hooks/use-services'
 import { useIsFocused } from 'expo-router'
 import Keyboard from 'lucide-react-native/icons/keyboard'
-import Square from 'lucide-react-native/icons/square'
+import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useLayoutEffect, useState, type ReactNode } from 'react'
 import { Platform, View } from 'react-native'
 import { caption } from './caption'
@@ -23,12 +23,14 @@ export function TalkPanel(): ReactNode {
   const { word, hint } = useTalkWords()
   const focused = useIsFocused()
   const [typing, setTyping] = useState(false)
+  // A screen reader would say "Listening" into the microphone, and "Speaking" over her voice.
+  const announced = Platform.OS === 'web' && (phase === 'idle' || phase === 'thinking')
   return (
     <View className="gap-3">
       <View className="items-center">
         <Text
           role="status"
-          aria-live={LIVE}
+          aria-live={announced ? 'polite' : 'off'}
           variant="display"
           color={phase === 'listening' ? 'success' : 'primary'}>
           {word}
@@ -64,7 +66,7 @@ export function TalkPanel(): ReactNode {
         <Button
           variant="outline"
           size="small"
-          icon={Square}
+          icon={VolumeX}
           label="Stop speaking"
           onPress={conversation.hush}
         />
@@ -76,8 +78,6 @@ export function TalkPanel(): ReactNode {
 }
 
 const BUTTON = 160
-// A phone's screen reader would say "Listening" into the open microphone.
-const LIVE = Platform.OS === 'web' ? 'polite' : 'off'
 
 // With a keyboard open, the exchanges further down are out of sight, so the reply may `linger`.
 function LiveWords({ linger }: { linger: boolean }): ReactNode {

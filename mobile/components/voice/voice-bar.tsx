@@ -4,7 +4,7 @@ import { useConversationState } from '@/lib/hooks/use-conversation-state'
 import { useConversation } from '@/lib/hooks/use-services'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off'
-import Square from 'lucide-react-native/icons/square'
+import VolumeX from 'lucide-react-native/icons/volume-x'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { TalkButton } from './talk-button'
@@ -26,7 +26,7 @@ export function VoiceBar(): ReactNode {
       <View className="flex-row items-center gap-3">
         {!deaf && <TalkButton size={56} />}
         {deaf && phase === 'speaking' && (
-          <IconButton label="Stop speaking" icon={Square} onPress={conversation.hush} />
+          <IconButton label="Stop speaking" icon={VolumeX} onPress={conversation.hush} />
         )}
         <View className="flex-1">
           <Text variant="bar" color={phase === 'idle' ? 'muted-foreground' : 'primary'}>

@@ -3,7 +3,7 @@ import { Text } from '@/components/ui/text'
 import { useIsFocused } from 'expo-router'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { UnderPrompts } from './under-prompts'
 import { useLatestReply } from './use-latest-reply'
 import { VoiceBar } from './voice-bar'
@@ -25,14 +25,16 @@ export function VoiceDock(): ReactNode {
 
 function LatestReply(): ReactNode {
   const { reply, live, close } = useLatestReply()
+  const maxHeight = useWindowDimensions().height * 0.17
   if (!reply) return null
   return (
     <View className="flex-row items-start gap-3">
       <ScrollView
         tabIndex={0}
-        className="max-h-32 flex-1"
+        className="flex-1"
+        style={{ maxHeight }}
         contentContainerClassName="min-h-14 justify-center">
-        <Text variant="small" aria-live={live}>
+        <Text variant="caption" aria-live={live}>
           {reply}
         </Text>
       </ScrollView>

@@ -1,9 +1,10 @@
+import { PermissionButton } from '@/components/permissions/permission-button'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
-import { Text } from '@/components/ui/text'
 import { useConversationState } from '@/lib/hooks/use-conversation-state'
-import { usePermission } from '@/lib/hooks/use-permission'
-import { useCare, useConversation } from '@/lib/hooks/use-services'
+import { useSetting } from '@/lib/hooks/use-runtime'
+import { useConversation } from '@/lib/hooks/use-services'
+import { SCREEN_READER_VOICE } from '@/lib/ports/voice'
 import MicOff from 'lucide-react-native/icons/mic-off'
 import VolumeX from 'lucide-react-native/icons/volume-x'
 import type { ReactNode } from 'react'
@@ -17,8 +18,12 @@ export function HearingNotice(): ReactNode {
   if (!reason) return null
   return (
     <Banner tone="neutral" icon={MicOff} title="I can’t hear you" detail={reason}>
-      {hearing === 'microphone-off' && <TurnOn name="microphone" label="Turn on the microphone" />}
-      {hearing === 'speech-off' && <TurnOn name="speech" label="Turn on speech recognition" />}
+      {hearing === 'microphone-off' && (
+        <PermissionButton name="microphone" label="Turn on the microphone" />
+      )}
+      {hearing === 'speech-off' && (
+        <PermissionButton name="speech" label="Turn on speech recognition" />
+      )}
       {hearing === 'no-model' && <DownloadSpeechPack />}
       {(hearing === 'needs-touch' || hearing === 'failed') && (
         <Button
@@ -34,7 +39,15 @@ export function HearingNotice(): ReactNode {
 
 export function SpeakingNotice(): ReactNode {
   const trouble = useConversationState('speakingTrouble')
+  if (useSetting('voice') === SCREEN_READER_VOICE)
+    return <Banner tone="neutral" icon={VolumeX} {...LEFT_TO_THE_READER} />
   return trouble && <Banner tone="warning" icon={VolumeX} {...SPEAKING_WORDS[trouble]} />
+}
+
+// Turned on by mistake, the switch would silence every reminder, so it is never out of sight.
+const LEFT_TO_THE_READER = {
+  title: 'Your screen reader speaks for me',
+  detail: 'To hear my own voice, turn off “I use a screen reader” in Settings.',
 }
 
 const SPEAKING_WORDS = {
@@ -46,17 +59,4 @@ const SPEAKING_WORDS = {
     title: 'I have no voice on this device',
     detail: 'I will show my words instead. An English voice can be added in the device’s settings.',
   },
-}
-
-function TurnOn({ name, label }: { name: 'microphone' | 'speech'; label: string }): ReactNode {
-  const { state, turnOn } = usePermission(name)
-  const { openSettings } = useCare().adapters.permissions
-  return (
-    <>
-      {state === 'blocked' && !openSettings && (
-        <Text variant="small">First allow it from the icon beside the page’s address.</Text>
-      )}
-      <Button variant="outline" size="small" label={label} onPress={turnOn} />
-    </>
-  )
 }

@@ -79,7 +79,7 @@ function WeekdaysField({ control }: Bound): ReactNode {
               label={WEEKDAYS[day].slice(0, 3)}
               icon={chosen ? Check : undefined}
               variant={chosen ? 'primary' : 'outline'}
-              className="min-w-24 px-2"
+              className="min-w-[31%] px-2"
               onPress={() => onChange(chosen ? value.filter((d) => d !== day) : [...value, day])}
             />
           )

@@ -1,0 +1,9 @@
+import { useStill } from '@/components/ui/use-still'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+
+export function ScreenStack(): ReactNode {
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: useStill() ? 'none' : 'default' }} />
+  )
+}
