@@ -1,6 +1,7 @@
 import { Button } from '@/components/ui/button'
+import { cn } from '@/components/ui/cn'
 import { ListGroup } from '@/components/ui/list'
-import { Text } from '@/components/ui/text'
+import { Text, useRoomy } from '@/components/ui/text'
 import { PromptVoice } from '@/components/voice/prompt-voice'
 import { useCare } from '@/lib/hooks/use-services'
 import { recordAnswer } from '@/lib/replies/medicine/outcome'
@@ -84,7 +85,7 @@ function DoseToTake({ dose, alone }: { dose: Named; alone: boolean }): ReactNode
   const name = fullName(dose.medicine)
   const fits = name.split(' ').every((word) => word.length <= LONGEST_DISPLAY_WORD)
   return (
-    <View className={alone ? 'gap-1 p-4' : 'px-4 py-2'}>
+    <View className={cn(useRoomy() ? 'px-4' : 'px-2', alone ? 'gap-1 py-4' : 'py-2')}>
       <Text role="none" variant={alone && fits ? 'display' : 'heading'}>
         {name}
       </Text>

@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button'
-import { Text } from '@/components/ui/text'
+import { Text, useRoomy } from '@/components/ui/text'
 import { PromptVoice } from '@/components/voice/prompt-voice'
 import { askForHelp } from '@/lib/care/alerts/help'
 import type { Standing } from '@/lib/care/alerts/standing'
@@ -19,6 +19,9 @@ export function Countdown({ title, standing }: { title: string; standing: Standi
   const conversation = useConversation()
   const { incident, coordinators } = standing
   const asked = isAskedFor(incident)
+  // There is no time to scroll, so large text comes after the answers.
+  const roomy = useRoomy()
+  const plan = <Text className="text-center">{describeCountdown(incident, coordinators)}</Text>
 
   async function cancel(): Promise<void> {
     const reply = await replyToCancel(care, incident.id)
@@ -32,7 +35,7 @@ export function Countdown({ title, standing }: { title: string; standing: Standi
           {title}
         </Text>
         <SecondsLeft until={incident.dueAt} longestMs={asked ? CANCEL_HELP_MS : ARE_YOU_OK_MS} />
-        <Text className="text-center">{describeCountdown(incident, coordinators)}</Text>
+        {roomy && plan}
       </View>
       <Button
         variant={asked ? 'outline' : 'success'}
@@ -47,6 +50,7 @@ export function Countdown({ title, standing }: { title: string; standing: Standi
         className="mt-3"
         onPress={() => askForHelp(care)}
       />
+      {!roomy && plan}
       <EmergencyCall />
       <PromptVoice />
     </>

@@ -62,8 +62,9 @@ export function Dialog({
             onCloseAutoFocus={returnFocus}
             className="w-full max-w-lg rounded-lg border border-border bg-popover">
             <ScrollView
-              style={{ maxHeight: height * 0.85 }}
-              contentContainerClassName={cn('gap-4', roomy ? 'p-5' : 'p-3')}
+              tabIndex={Platform.OS === 'web' ? 0 : undefined}
+              style={{ maxHeight: height * 0.88 - WAY_OUT_HEIGHT }}
+              contentContainerClassName={cn('gap-4', roomy ? 'p-5' : 'p-3', 'pb-2')}
               keyboardShouldPersistTaps="handled">
               <AlertDialog.Title asChild>
                 <Text ref={heading} variant="heading" aria-level={2}>
@@ -81,15 +82,22 @@ export function Dialog({
                   onPress={accept}
                 />
               )}
-              <AlertDialog.Cancel className="min-h-16 items-center justify-center rounded-lg border-2 border-input bg-card px-5 py-2 active:opacity-70">
-                <Text variant="button" className="text-center">
-                  {closeLabel}
-                </Text>
-              </AlertDialog.Cancel>
             </ScrollView>
+            <AlertDialog.Cancel
+              className={cn(
+                'mt-2 min-h-16 items-center justify-center rounded-lg border-2 border-input bg-card p-2 active:opacity-70',
+                roomy ? 'mx-5 mb-5' : 'mx-3 mb-3'
+              )}>
+              <Text variant="button" className="text-center">
+                {closeLabel}
+              </Text>
+            </AlertDialog.Cancel>
           </AlertDialog.Content>
         </AlertDialog.Overlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>
   )
 }
+
+// The way out stays in view under a question that has to scroll.
+const WAY_OUT_HEIGHT = 92
