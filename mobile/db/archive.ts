@@ -79,8 +79,9 @@ async function insertMany(
     columns.map(([, { name }]) => sql.identifier(name)),
     sql`, `
   )
-  const values = sql.raw(columns.map((_, at) => `value ->> ${at}`).join(', '))
-  await tx.run(
-    sql`insert into ${table} (${names}) select ${values} from json_each(${JSON.stringify(cells)})`
-  )
+  const values = sql.raw(columns.map((_, at) => `json_extract(cells, '$[${at}]')`).join(', '))
+  // Materialised, or SQLite would parse each row again for each of its columns.
+  await tx.run(sql`insert into ${table} (${names})
+    with given as materialized (select jsonb(value) as cells from json_each(${JSON.stringify(cells)}))
+    select ${values} from given`)
 }

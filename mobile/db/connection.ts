@@ -1,9 +1,10 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
+import { keepReads, type Query } from './kept-reads'
 import { migrations } from './migrations'
 
 export interface SqlDriver {
-  /** One statement. Rows are arrays in column order. */
-  query(sql: string, params: unknown[]): Promise<{ rows: unknown[][]; changes: number }>
+  /** One statement. */
+  query: Query
   /** Any number of statements, without results. */
   exec(sql: string): Promise<void>
 }
@@ -23,11 +24,10 @@ export type Database = Queries & {
 export class NewerDatabaseError extends Error {}
 
 export async function connect(driver: SqlDriver): Promise<Database> {
-  await driver.exec(
-    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON'
-  )
+  await driver.exec(SETTINGS)
   await migrate(driver)
 
+  const { kept, direct } = keepReads((sql, params) => driver.query(sql, params))
   const listeners = new Set<(tables: ReadonlySet<string>) => void>()
   let tail: Promise<unknown> = Promise.resolve()
 
@@ -44,12 +44,12 @@ export async function connect(driver: SqlDriver): Promise<Database> {
   }
 
   const queries = drizzle((sql, params, method) =>
-    inTurn((changed) => execute(driver, changed, sql, params, method))
+    inTurn((changed) => execute(kept, changed, sql, params, method))
   )
   return Object.assign(queries, {
     atomically: <T>(work: (tx: Queries) => Promise<T>) =>
       inTurn((changed) => {
-        const tx = drizzle((sql, params, method) => execute(driver, changed, sql, params, method))
+        const tx = drizzle((sql, params, method) => execute(direct, changed, sql, params, method))
         return transact(driver, () => work(tx))
       }),
     onChange(listener: (tables: ReadonlySet<string>) => void) {
@@ -60,16 +60,20 @@ export async function connect(driver: SqlDriver): Promise<Database> {
   })
 }
 
+// The cache may grow to 64 MB. With the usual 2, a restore writes each index page many times over.
+const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`
+
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i
 
 async function execute(
-  driver: SqlDriver,
+  query: Query,
   changed: Set<string>,
   sql: string,
   params: unknown[],
   method: string
 ): Promise<{ rows: unknown[] }> {
-  const { rows, changes } = await driver.query(sql, params)
+  const { rows, changes } = await query(sql, params)
   const table = WRITTEN_TABLE.exec(sql)?.[1]
   // With RETURNING, SQLite counts changes only after the last row has been read.
   const wrote = /\sreturning\s/i.test(sql) ? rows.length > 0 : changes > 0

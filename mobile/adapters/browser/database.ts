@@ -8,6 +8,8 @@ export const database: DatabaseFile = {
     if (!ownsFile) throw new DatabaseUnavailableError('open-elsewhere')
     void navigator.storage.persist()
     opened ??= await openDatabaseAsync(DATABASE_NAME)
+    // With no shared memory, only this lets SQLite keep a write-ahead log, which flushes once a commit.
+    await opened.execAsync('PRAGMA locking_mode = EXCLUSIVE')
     return sqliteDriver(opened)
   },
   async destroy() {

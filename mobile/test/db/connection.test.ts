@@ -1,6 +1,8 @@
-import { connect, NewerDatabaseError } from '@/db/connection'
+import { connect, NewerDatabaseError, type Queries } from '@/db/connection'
 import { findProfile, updateProfile } from '@/db/profiles'
-import { getTableColumns, getTableName, is, Table } from 'drizzle-orm'
+import { appointments, reminders } from '@/db/schema/core'
+import { eq, getTableColumns, getTableName, is, Table } from 'drizzle-orm'
+import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
 import { createTestCare } from '../helpers/care'
 
@@ -42,4 +44,68 @@ test('a database from a newer release is left alone', async () => {
   const { driver } = await createTestCare()
   await driver.exec('PRAGMA user_version = 999')
   await expect(connect(driver)).rejects.toThrow(NewerDatabaseError)
+})
+
+test('a repeated read reaches SQLite again only once its table has been written', async () => {
+  const { care, driver } = await createTestCare()
+  await findProfile(care.db)
+  await care.db.insert(appointments).values({ id: 'a', title: 'Dentist', startAt: care.now() })
+  const query = vi.spyOn(driver, 'query')
+  await findProfile(care.db)
+  expect(query).not.toHaveBeenCalled()
+  await updateProfile(care.db, { town: 'Leeds' })
+  expect(await findProfile(care.db)).toMatchObject({ town: 'Leeds' })
+})
+
+test('an insert or update changes no table but its own, as kept reads assume', async () => {
+  const { driver } = await createTestCare()
+  const { rows } = await driver.query('SELECT sql FROM sqlite_master', [])
+  expect(rows.join('\n')).not.toMatch(/\b(trigger|view|on update|on conflict)\b/i)
+})
+
+test('no read is stale after any writes, cascades and rollbacks', async () => {
+  const { care, driver } = await createTestCare()
+  const at = care.now()
+  const reminder = { offsetMin: 30, fireAt: at, notificationId: '', status: 'scheduled' } as const
+  const writes: ((db: Queries, id: string) => Promise<unknown>)[] = [
+    (db, id) => db.insert(appointments).values({ id, title: 'New', startAt: at }),
+    (db, id) => db.update(appointments).set({ title: care.newId() }).where(eq(appointments.id, id)),
+    (db, id) => db.delete(appointments).where(eq(appointments.id, id)),
+    (db, id) => db.insert(reminders).values({ ...reminder, id: care.newId(), appointmentId: id }),
+  ]
+  async function expectFresh(db: Queries) {
+    for (const read of [
+      db.select().from(appointments),
+      db.select().from(reminders),
+      db
+        .select()
+        .from(reminders)
+        .innerJoin(appointments, eq(appointments.id, reminders.appointmentId)),
+    ]) {
+      const { sql, params } = read.toSQL()
+      expect(await read.values()).toEqual((await driver.query(sql, params)).rows)
+    }
+  }
+  const step = fc.tuple(
+    fc.constantFrom(...writes),
+    fc.constantFrom('a', 'b'),
+    fc.constantFrom('alone', 'committed', 'rolled back')
+  )
+  const undo = new Error('Undo')
+  await fc.assert(
+    fc.asyncProperty(fc.array(step), async (steps) => {
+      for (const [write, id, how] of steps) {
+        const attempt = (db: Queries) => write(db, id).catch(() => 'broke a constraint')
+        const inside = async (tx: Queries) => {
+          await attempt(tx)
+          await expectFresh(tx)
+          if (how === 'rolled back') throw undo
+        }
+        if (how === 'alone') await attempt(care.db)
+        else await care.db.atomically(inside).catch((error) => expect(error).toBe(undo))
+        await expectFresh(care.db)
+      }
+    }),
+    { seed: 7, numRuns: 15 }
+  )
 })
