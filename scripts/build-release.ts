@@ -1,5 +1,6 @@
 import { build } from 'esbuild'
-import { cpSync, rmSync, writeFileSync } from 'node:fs'
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
 import { generateSW } from 'workbox-build'
 
 // Makes dist/: the server with its dependencies, its migrations and the exported web app.
@@ -50,3 +51,14 @@ await generateSW({
     },
   ],
 })
+
+// Once here, so that the process that delivers alerts never spends its time on it. Last, so that the
+// offline worker does not list the copies. Pictures and model weights barely shrink.
+for (const name of readdirSync('dist/web', { recursive: true, encoding: 'utf8' })) {
+  if (!/\.(html|css|m?js|json|wasm|ttf|wav)$/.test(name)) continue
+  const file = `dist/web/${name}`
+  const content = readFileSync(file)
+  const params = { [constants.BROTLI_PARAM_QUALITY]: name.startsWith('_expo') ? 11 : 6 }
+  writeFileSync(`${file}.br`, brotliCompressSync(content, { params }))
+  writeFileSync(`${file}.gz`, gzipSync(content))
+}

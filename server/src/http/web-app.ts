@@ -1,5 +1,5 @@
-import compression from 'compression'
-import express, { Router } from 'express'
+import { Router } from 'express'
+import staticCompressed from 'express-static-gzip'
 import { contentSecurityPolicy } from 'helmet'
 import { extname, resolve } from 'node:path'
 
@@ -9,16 +9,16 @@ export function webAppRoutes(folder: string): Router {
   return Router()
     .use(
       contentSecurityPolicy({ useDefaults: false, directives: APP_POLICY }),
-      // Model weights are large and barely shrink.
-      compression({
-        filter: (request, response) =>
-          !/\.(onnx|tflite)$/.test(request.path) && compression.filter(request, response),
-      }),
-      express.static(root, {
-        // Expo keeps an asset's source path, which can pass through a folder that starts with a dot.
-        dotfiles: 'allow',
-        redirect: false,
-        setHeaders: (response, file) => response.setHeader('Cache-Control', cacheRule(file)),
+      // The build puts a .br and a .gz beside each file that shrinks.
+      staticCompressed(root, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        serveStatic: {
+          // Expo keeps an asset's source path, which can pass through a folder that starts with a dot.
+          dotfiles: 'allow',
+          redirect: false,
+          setHeaders: (response, file) => response.setHeader('Cache-Control', cacheRule(file)),
+        },
       })
     )
     .get('/{*page}', (request, response, next) => {
@@ -44,7 +44,7 @@ const APP_POLICY = {
 
 // The engines' names carry no hash. The browser keeps them too, and only asks whether they changed.
 function cacheRule(file: string): string {
-  return /[.-][0-9a-f]{32}(@\dx)?\.\w+$/.test(file)
+  return /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/.test(file)
     ? 'public, max-age=31536000, immutable'
     : 'no-cache'
 }
