@@ -5,9 +5,11 @@ import { concernsOf, MOOD_AVERAGE_DAYS, type Scores } from '@/lib/rules/check-in
 import { addDays, toLocal, type LocalDate } from '@/lib/rules/local-time'
 import { TREND_DAYS } from '@clementine/contract/trends'
 import { raiseCheckInAlert } from './alerts/raise'
-import type { Care } from './context'
+import { perCare, type Care } from './context'
 
 export type SavedCheckIn = { checkIn: CheckIn; worrying: boolean; raisedAlert: boolean }
+
+export const checkInSaves = perCare(() => ({ count: 0 }))
 
 /** A second one on a day edits the first. A note that is left out stays as it was. */
 export function saveCheckIn(
@@ -37,6 +39,7 @@ export function saveCheckIn(
       alertedFor,
     }
     await putCheckIn(tx, checkIn)
+    checkInSaves(care).count++
     return { checkIn, raisedAlert, worrying: concerns.length > 0 }
   })
 }

@@ -35,6 +35,11 @@ export function isChatQuestion(line: Line | null): boolean {
   return line?.route === 'chat' && line.script.text().endsWith('?')
 }
 
+/** "Did it go?" and "Where is it?" point at something that no model has been told. */
+export function asksAboutLastSaid(text: string, line: Line | null): boolean {
+  return (line?.route === 'email' || line?.route === 'appointment') && POINTS_BACK.test(text)
+}
+
 export function isAction(intent: Intent, ...actions: IntentOf<'app'>['action'][]): boolean {
   return intent.route === 'app' && actions.includes(intent.action)
 }
@@ -42,6 +47,8 @@ export function isAction(intent: Intent, ...actions: IntentOf<'app'>['action'][]
 const PRIVATE: Route[] = ['medicine', 'checkin', 'email']
 const NAMES_ITS_SUBJECT =
   /\b(take|taken|took|pills?|tablets?|medicines?|skip|snooze|later|pain|send|cancel|stop)\b/i
+const POINTS_BACK =
+  /^\W*((did|has|was) (it|that) (go|gone|(been )?(sent|saved))|(where|when)( is| was|['’]s) (it|that))\W*$/i
 const ASKS_FOR_TALK =
   /^\W*(please |(can|could|will|would) you )*(tell me|sing|let['’]?s|who|why|how|what|where|when|do you)\b/i
 

@@ -9,10 +9,17 @@ import { replyTo } from '@/lib/replies'
 import { replyInEmergency } from '@/lib/replies/help/aftermath'
 import { replyToCallRequest } from '@/lib/replies/help/call-request'
 import { replyToOverheardCry } from '@/lib/replies/help/overheard'
+import { replyToDenial } from '@/lib/replies/medicine/denial'
 import { readLateDoseAnswer } from '@/lib/replies/medicine/late-answer'
 import type { Reply, Turn } from '@/lib/replies/types'
 import { MINUTE } from '@/lib/rules/local-time'
-import { isAction, isChatQuestion, isClearRequest, isMeantFor } from './addressee'
+import {
+  asksAboutLastSaid,
+  isAction,
+  isChatQuestion,
+  isClearRequest,
+  isMeantFor,
+} from './addressee'
 import type { Line, Remark } from './line'
 import { isCountdown, type Question, type Questions } from './questions'
 import { quietly } from './quietly'
@@ -110,15 +117,21 @@ async function takeUp(exchange: Exchange, intent: Intent): Promise<Remark | null
   }
 
   const urgent = await replyAboutHelp(exchange, intent, current)
-  if (urgent) {
-    thread.questions.moveOn()
-    await keep(exchange, 'help')
-    return { ...urgent, route: 'help', rank: 'safety' }
-  }
+  if (urgent) return turnTo(exchange, { ...urgent, route: 'help', rank: 'safety' })
+  const denial = await replyToDenial(care, utterance.text, thread.lastSaid?.route === 'medicine')
+  if (denial) return turnTo(exchange, { ...denial, route: 'medicine', rank: 'dose' })
+
   if (unanswered && !isCountdown(unanswered)) return askAgain(exchange, unanswered)
-  const answersChat = intent.route === 'chat' && isChatQuestion(thread.lastSaid)
-  const late = answersChat ? null : await readLateDoseAnswer(care, intent, utterance.text)
-  return request(exchange, late ?? intent)
+  if (intent.route === 'chat' && isChatQuestion(thread.lastSaid)) return request(exchange, intent)
+  if (intent.route === 'chat' && asksAboutLastSaid(utterance.text, thread.lastSaid))
+    return request(exchange, { route: 'app', action: 'repeat' })
+  return request(exchange, (await readLateDoseAnswer(care, intent, utterance.text)) ?? intent)
+}
+
+async function turnTo(exchange: Exchange, remark: Remark): Promise<Remark> {
+  exchange.thread.questions.moveOn()
+  await keep(exchange, remark.route)
+  return remark
 }
 
 async function replyAboutHelp(

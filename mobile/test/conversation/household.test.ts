@@ -1,7 +1,9 @@
 import { findCheckIn } from '@/db/check-ins'
 import { reportFall } from '@/lib/care/alerts/falls'
-import { startHousehold } from '@/test/helpers/household'
+import { setDismissed } from '@/lib/care/alerts/help'
+import { saveCheckIn } from '@/lib/care/check-ins'
 import { sentence } from '@/test/helpers/assistant'
+import { startHousehold } from '@/test/helpers/household'
 import { describe, expect, test } from 'vitest'
 
 const SAY_TAKEN = 'Please say taken, skip or snooze.'
@@ -49,6 +51,28 @@ describe('a dose is not marked taken', () => {
     speaker.mode = 'instant'
     expect(await home.say('taken')).toBe('Did you take Warfarin?')
     expect(await home.taken()).toEqual(['Metformin 08:00'])
+  })
+})
+
+describe('a "taken" that is denied', () => {
+  test.each([
+    "oh no I haven't",
+    "sorry, I haven't taken them yet",
+    "no I didn't take the metformin after all",
+  ])('at once with "%s" can be undone, and is asked for again', async (words) => {
+    const home = await atTheDosePrompt()
+    expect(await home.say('taken', words)).toContain('Metformin as taken. Shall I undo that?')
+    expect(await home.say('yes')).toContain(SAY_TAKEN)
+    expect(await home.taken()).toEqual([])
+  })
+
+  test('much later is read out and left alone', async () => {
+    const home = await atTheDosePrompt()
+    await home.say('taken')
+    await home.goTo('08:45')
+    expect(await home.say("I haven't taken my pills")).toContain('You took Metformin at 8:00 AM.')
+    await home.say('yes')
+    expect(await home.taken()).toHaveLength(1)
   })
 })
 
@@ -117,9 +141,16 @@ test('a check-in that is left unconfirmed is asked again, and then said to be un
   const home = await startHousehold([])
   await home.say('my pain is nine', 'two')
   expect(await home.talk.silence()).toContain('Is that right?')
-  expect(await home.talk.silence()).toContain("I haven't saved your check-in or told anyone")
+  expect(await home.talk.silence()).toContain("I haven't saved those answers or told anyone")
   expect(await findCheckIn(home.care.db, '2027-01-07')).toBeNull()
   expect(await home.say('check in')).toContain('How is your pain')
+})
+
+test('a check-in begun aloud and finished by tap is not said to be unsaved', async () => {
+  const home = await startHousehold([])
+  await home.say('my pain is three')
+  await saveCheckIn(home.care, { pain: 3, mood: 4 })
+  expect(await home.talk.pass(120_000)).toBe('')
 })
 
 describe('during a countdown', () => {
@@ -170,6 +201,14 @@ describe('after an alert has gone', () => {
     expect(home.server.texts()).toMatchObject([{ cleared: true }])
     await home.say('tell me about robins')
     expect(home.assistant.chats).toMatchObject([{ history: [] }])
+  })
+
+  test('once it is closed, chat works, and "I\'m fine" is asked about', async () => {
+    const home = await afterAskingForHelp()
+    await setDismissed(home.care, [home.server.raised[0].id], true)
+    await home.goTo('07:10')
+    expect(await home.say('tell me about robins')).toBe('How nice.')
+    expect(await home.say("I'm fine")).toContain("Shall I say that you don't need help?")
   })
 
   test('a "cancel" that comes too late is asked about', async () => {
@@ -228,4 +267,16 @@ test.each([
 ])('"%s" is referred to the pharmacist', async (words) => {
   const home = await startHousehold()
   expect(await home.say(words)).toContain("I can't give advice about medicines")
+})
+
+test('"did it go?" after a reply is answered without a model', async () => {
+  const home = await startHousehold([])
+  await home.say('any new email?', 'yes', 'reply', 'noon is fine', 'send')
+  expect(await home.say('did it go?')).toBe('Your reply to Ana Ruiz has been sent.')
+})
+
+test('a note is kept without "you know", and never passes for a change of dose', async () => {
+  const home = await startHousehold()
+  expect(await home.say('my son is called Tom you know')).toMatch(/called Tom\.$/)
+  expect(await home.say('remember I take two metformin now')).toContain('That is only a note')
 })

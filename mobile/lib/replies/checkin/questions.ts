@@ -1,4 +1,4 @@
-import { addToNote, saveCheckIn, type SavedCheckIn } from '@/lib/care/check-ins'
+import { addToNote, checkInSaves, saveCheckIn, type SavedCheckIn } from '@/lib/care/check-ins'
 import type { Care } from '@/lib/care/context'
 import { readAnswer } from '@/lib/intents/answers'
 import { describeScores, NOTE_LIMIT, type Scores } from '@/lib/rules/check-in'
@@ -15,7 +15,7 @@ export function askScores(care: Care, known: Partial<Scores>, opening: string = 
       async () => offerNote(care, await saveCheckIn(care, { pain, mood })),
       () => askScores(care, {}, "Let's try again. ")
     )
-    return notLeftHanging(readBack)
+    return notLeftHanging(care, readBack)
   }
   const kind = pain === undefined ? 'pain' : 'mood'
   const question: Reply = {
@@ -30,7 +30,7 @@ export function askScores(care: Care, known: Partial<Scores>, opening: string = 
       },
     },
   }
-  return (pain ?? mood) === undefined ? question : notLeftHanging(question)
+  return (pain ?? mood) === undefined ? question : notLeftHanging(care, question)
 }
 
 export function describeSaved({ raisedAlert, worrying }: SavedCheckIn): string {
@@ -55,12 +55,15 @@ const QUESTIONS = {
 const PUT_OFF = /^\W*(not (now|today)|maybe later|no thanks?( you)?)\W*$/i
 
 // Someone who has said "my pain is nine" will believe that their coordinator has been told.
-function notLeftHanging({ say, expect }: Reply): Reply {
+function notLeftHanging(care: Care, { say, expect }: Reply): Reply {
   if (!expect) return { say }
-  const unsaved = async (): Promise<Reply> => ({
-    say: 'I haven\'t saved your check-in or told anyone. To go on, say "check in".',
+  const before = checkInSaves(care).count
+  const unlessSavedByTap = (reply: Reply) => async (): Promise<Reply | null> =>
+    checkInSaves(care).count === before ? reply : null
+  const unsaved = unlessSavedByTap({
+    say: 'I haven\'t saved those answers or told anyone. To start again, say "check in".',
   })
-  const onceMore = async (): Promise<Reply> => ({
+  const onceMore = unlessSavedByTap({
     say: expect.again,
     expect: { ...expect, onSilence: unsaved },
   })

@@ -21,12 +21,11 @@ export async function replyInEmergency(
   if (!open) return null
   const news = { say: `${inWords(open)} If all is well, say "I'm OK".` }
   if (ASKS_AFTER_HELP.test(text)) return news
-  if (open.incident.dismissed) return null
+  const { id, dismissed } = open.incident
+  if (dismissed)
+    return readAnswer(text, 'fall') === 'ok' ? replyToAllWell(care, id, text, true) : null
   const isVague = intent.route === 'chat' || ('action' in intent && intent.action === 'unclear')
-  return (
-    (await replyToAllWell(care, open.incident.id, text, mayAnswerSomethingElse)) ??
-    (isVague ? news : null)
-  )
+  return (await replyToAllWell(care, id, text, mayAnswerSomethingElse)) ?? (isVague ? news : null)
 }
 
 /** "I'm OK", or a "cancel" that came after the countdown. Null for any other words. */

@@ -7,6 +7,7 @@ import { forgetMemories } from '@/lib/care/memory/forget'
 import { remember, unremember, type Remembered } from '@/lib/care/memory/remember'
 import { understand } from '@/lib/intents'
 import { readAnswer } from '@/lib/intents/answers'
+import { matchBySound } from '@/lib/intents/sounds-like'
 import type { WordsContext } from '@/lib/intents/types'
 import { after, MINUTE, toLocal } from '@/lib/rules/local-time'
 import { topicsOf } from '@/lib/rules/memory/keywords'
@@ -32,7 +33,7 @@ export async function replyToStatement(care: Care, said: string, turn: Turn): Pr
 
   const remembered = await remember(care, statements, turn.messageId)
   const question = await followUp(care, remembered[0])
-  const caution = SOUNDS_LIKE_REMINDER.test(statements[0].text) ? ONLY_A_NOTE : ''
+  const caution = cautionFor(statements[0].text, context)
   return {
     say: [confirmation(remembered), caution, question?.say].filter(Boolean).join(' '),
     expect: question?.expect,
@@ -87,6 +88,12 @@ const ONLY_A_NOTE =
 
 const NOT_A_DOSE =
   'I haven\'t recorded that. To record a dose, say only "I took my pills", or tap it on Today.'
+
+function cautionFor(text: string, { medicines }: WordsContext): string {
+  if (matchBySound(text, medicines).some(({ exact }) => exact))
+    return 'That is only a note. To change a dose or its reminders, open Medicines.'
+  return SOUNDS_LIKE_REMINDER.test(text) ? ONLY_A_NOTE : ''
+}
 
 // "I'll remember that you took your pills" would sound as if the dose had been recorded.
 function reportsDose(text: string, context: WordsContext): boolean {

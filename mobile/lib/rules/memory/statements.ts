@@ -29,7 +29,7 @@ export function findStatements(said: string): Statement[] {
 }
 
 export function readStatement(said: string): Statement {
-  const whole = tidy(said)
+  const whole = tidy(said).replace(CLOSING, '')
   const opening = OPENING.exec(whole)?.[0] ?? ''
   const rest = whole.slice(opening.length).replace(/^to /i, 'I need to ')
   const [, right, wrong] = RULES_OUT.exec(rest) ?? []
@@ -62,6 +62,7 @@ export function completeCorrection(said: string, lastFact: string): string | nul
 
 const OPENING =
   /^(?:(?:no(?=,| my | I | the )|nope|actually|sorry|correction|I meant?|I said|that'?s wrong|oh|well|ok|okay|yes|and|also|hi|hello|please|by the way|you know|(?:(?:can|could|will|would) you (?:please )?|I (?:want|need) you to )?(?:remember|(?:don'?t|do not) forget|(?:make a )?note)(?: that)?)[,:.!]? )+/i
+const CLOSING = /,? (?:you know|you see|by the way)$/i
 const CORRECTING = /\b(?:no|nope|actually|sorry|correction|meant?|said|wrong)\b/i
 const RULES_OUT = /^(.+?),? (?:and )?(?:not|instead of) ((?:\S+ ){0,2}\S+)$/i
 const ASKS =

@@ -5,6 +5,7 @@ import { reportFall } from '@/lib/care/alerts/falls'
 import { askForHelp, declareAllWell } from '@/lib/care/alerts/help'
 import { notePresence } from '@/lib/care/alerts/presence'
 import { answerDoses } from '@/lib/care/medicines/answer'
+import { removeMedicine } from '@/lib/care/medicines/edit'
 import { readRegimen } from '@/lib/care/medicines/regimen'
 import { DAY, HOUR, MINUTE } from '@/lib/rules/local-time'
 import { startPhone, type Phone } from '@/test/helpers/alert-phone'
@@ -224,4 +225,28 @@ test('an old alert whose post arrives after its all-clear is still taken back', 
   await declareAllWell(phone.care, id)
   await phone.pass(2 * MINUTE)
   expect(phone.server.texts()).toMatchObject([{ kind: 'help', cleared: true }])
+})
+
+test.each([
+  ['none', []],
+  ['offline', [{ kind: 'missed_doses', cleared: true }]],
+] as const)('a deleted medicine leaves no alert standing (fault: %s)', async (fault, texts) => {
+  const phone = await withDoses()
+  phone.server.fault = fault
+  await removeMedicine(phone.care, (await readRegimen(phone.care)).medicines[0].id)
+  await phone.sleep(7 * HOUR)
+  await phone.reconnect()
+  await phone.pass(MINUTE)
+  expect(phone.server.texts()).toMatchObject(texts)
+})
+
+test('a change of zone neither repeats a silence alert nor ends those that follow', async () => {
+  const phone = await startPhone([{ alertSilence: true }])
+  await phone.sleep(DAY + 6 * HOUR)
+  phone.care.region = () => ({ zone: 'America/Los_Angeles', locale: 'en-US', country: 'US' })
+  await phone.sleep(HOUR)
+  await phone.sleep(3 * HOUR)
+  expect(phone.server.texts()).toHaveLength(1)
+  await phone.sleep(DAY)
+  expect(phone.server.texts()).toHaveLength(2)
 })
