@@ -81,6 +81,12 @@ export class App {
     this.speech = [all.slice(all.indexOf(heard) + heard.length)]
   }
 
+  /** Types, and waits for the reply. */
+  async say(words: string, reply: string | RegExp) {
+    await this.type(words)
+    await this.hears(reply)
+  }
+
   async now(): Promise<Date> {
     return new Date(await this.page.evaluate(() => Date.now()))
   }
