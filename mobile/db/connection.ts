@@ -1,5 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
-import { keepReads, type Query } from './kept-reads'
+import { isRead, keepReads, type Query } from './kept-reads'
 import { migrations } from './migrations'
 
 export interface SqlDriver {
@@ -43,15 +43,27 @@ export async function connect(driver: SqlDriver): Promise<Database> {
     return result
   }
 
+  // Having the turn is isolation enough, so SQLite's transaction waits for the first write.
+  function atomically<T>(work: (tx: Queries) => Promise<T>): Promise<T> {
+    return inTurn((changed) =>
+      transact(driver, async (begin) => {
+        let writing = false
+        const query: Query = async (sql, params) => {
+          writing ||= !isRead(sql)
+          if (!writing) return kept(sql, params)
+          await begin()
+          return direct(sql, params)
+        }
+        return work(drizzle((sql, params, method) => execute(query, changed, sql, params, method)))
+      })
+    )
+  }
+
   const queries = drizzle((sql, params, method) =>
     inTurn((changed) => execute(kept, changed, sql, params, method))
   )
   return Object.assign(queries, {
-    atomically: <T>(work: (tx: Queries) => Promise<T>) =>
-      inTurn((changed) => {
-        const tx = drizzle((sql, params, method) => execute(direct, changed, sql, params, method))
-        return transact(driver, () => work(tx))
-      }),
+    atomically,
     onChange(listener: (tables: ReadonlySet<string>) => void) {
       listeners.add(listener)
       return () => void listeners.delete(listener)
@@ -85,22 +97,32 @@ async function migrate(driver: SqlDriver): Promise<void> {
   const version = Number((await driver.query('PRAGMA user_version', [])).rows[0][0])
   if (version > migrations.length) throw new NewerDatabaseError()
   if (version === migrations.length) return
-  await transact(driver, () =>
-    driver.exec(
+  await transact(driver, async (begin) => {
+    await begin()
+    await driver.exec(
       [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(';\n')
     )
-  )
+  })
 }
 
-async function transact<T>(driver: SqlDriver, work: () => Promise<T>): Promise<T> {
-  await driver.exec('BEGIN IMMEDIATE')
+/** `work` calls `begin` before each write. */
+async function transact<T>(
+  driver: SqlDriver,
+  work: (begin: () => Promise<void>) => Promise<T>
+): Promise<T> {
+  let begun: Promise<void> | undefined
+  let ended = false
+  async function begin(): Promise<void> {
+    if (!ended) await (begun ??= driver.exec('BEGIN IMMEDIATE'))
+    if (ended) throw new Error('The transaction has ended')
+  }
   try {
-    const result = await work()
-    await driver.exec('COMMIT')
+    const result = await work(begin).finally(() => (ended = true))
+    await begun?.then(() => driver.exec('COMMIT'))
     return result
   } catch (error) {
     // A full disk rolls back by itself, and that second failure would hide the first.
-    await driver.exec('ROLLBACK').catch(() => undefined)
+    await begun?.then(() => driver.exec('ROLLBACK')).catch(() => undefined)
     throw error
   }
 }

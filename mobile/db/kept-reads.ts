@@ -9,33 +9,39 @@ export type Query = (sql: string, params: unknown[]) => Promise<Result>
  */
 export function keepReads(query: Query): { kept: Query; direct: Query } {
   const results = new Map<string, Result>()
+  let writes = 0
 
   const direct: Query = async (sql, params) => {
     try {
       return await query(sql, params)
     } finally {
-      if (!SELECT.test(sql)) forget(ONE_TABLE_WRITE.exec(sql)?.[1])
+      if (!isRead(sql)) forget(ONE_TABLE_WRITE.exec(sql)?.[1])
     }
   }
 
   const kept: Query = async (sql, params) => {
-    if (!SELECT.test(sql)) return direct(sql, params)
+    if (!isRead(sql)) return direct(sql, params)
     const key = sql + JSON.stringify(params)
+    const writesBefore = writes
     const result = results.get(key) ?? (await query(sql, params))
     results.delete(key)
-    if (result.rows.length <= MOST_ROWS) results.set(key, result)
+    if (writes === writesBefore && result.rows.length <= MOST_ROWS) results.set(key, result)
     if (results.size > MOST_READS) results.delete([...results.keys()][0])
     return result
   }
 
   function forget(table?: string): void {
+    writes++
     for (const key of results.keys()) if (!table || key.includes(table)) results.delete(key)
   }
 
   return { kept, direct }
 }
 
-const SELECT = /^select\s/i
+export function isRead(sql: string): boolean {
+  return /^select\s/i.test(sql)
+}
+
 // Anything else, such as a DELETE, may cascade to other tables.
 const ONE_TABLE_WRITE = /^(?:insert into|update) "(\w+)"/i
 const MOST_READS = 100

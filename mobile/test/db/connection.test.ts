@@ -109,3 +109,28 @@ test('no read is stale after any writes, cascades and rollbacks', async () => {
     { seed: 7, numRuns: 15 }
   )
 })
+
+test('a write that comes after its transaction has failed is refused', async () => {
+  const { db } = (await createTestCare()).care
+  let late: Promise<void> | undefined
+  const failing = db.atomically(async (tx) => {
+    late = new Promise(setImmediate).then(() => updateProfile(tx, { name: 'Lost' }))
+    throw new Error('No room')
+  })
+  await expect(failing).rejects.toThrow('No room')
+  await expect(late).rejects.toThrow()
+  await db.atomically((tx) => updateProfile(tx, { town: 'Leeds' }))
+  expect(await findProfile(db)).toMatchObject({ name: 'Rose Alder', town: 'Leeds' })
+})
+
+test('a read that a write overtakes is not kept', async () => {
+  const { care, driver } = await createTestCare()
+  const { query } = driver
+  vi.spyOn(driver, 'query').mockImplementationOnce((sql, params) =>
+    query(sql, params).finally(() => new Promise(setImmediate))
+  )
+  await care.db.atomically((tx) =>
+    Promise.all([findProfile(tx), updateProfile(tx, { town: 'Leeds' })])
+  )
+  expect(await findProfile(care.db)).toMatchObject({ town: 'Leeds' })
+})
