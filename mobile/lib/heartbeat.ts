@@ -24,9 +24,8 @@ export function createHeartbeat(care: Care, voice: Voice, routines: Routine[]): 
       if (runners.length > 0) return
       runners = routines.map((routine) => createRunner(care, voice, routine))
       subscriptions = [
-        // Every request is logged, so a retry would otherwise set off the next retry.
         care.db.onChange(
-          (tables) => [...tables].some((name) => name !== 'sent_log') && void beat()
+          (tables) => [...tables].some((name) => !LOGS.includes(name)) && void beat()
         ),
         care.adapters.device.onForeground(() => void beat()),
         care.adapters.device.onOnline(() => void beat()),
@@ -40,6 +39,8 @@ export function createHeartbeat(care: Care, voice: Voice, routines: Routine[]): 
   }
 }
 
+// No routine reads these. A retry would set off the next retry, and each reply would wait for a beat.
+const LOGS = ['sent_log', 'messages']
 const LONGEST_REST_MS = 30_000
 const SHORTEST_REST_MS = 50
 const RETRY_MS = 5000

@@ -7,6 +7,7 @@ import { finishWipe } from './care/records/wipe'
 import { loadSettings, type Settings } from './care/settings'
 import { SETUP_STEPS } from './care/setup'
 import { createConversation } from './conversation'
+import { rehearse } from './conversation/rehearse'
 import type { Conversation } from './conversation/types'
 import { createHeartbeat } from './heartbeat'
 import type { Adapters } from './ports'
@@ -115,12 +116,14 @@ async function startServices(adapters: Adapters, settings: Settings): Promise<Ru
   }
   const stopWaiting = db.onChange((tables) => tables.has('profiles') && void startOnceSetUp())
   await startOnceSetUp()
+  const stopRehearsing = rehearse(care)
 
   return {
     services: { care, conversation },
     beat: heartbeat.beat,
     async stop() {
       stopWaiting()
+      stopRehearsing()
       await heartbeat.stop()
       conversation.stop()
     },
