@@ -11,18 +11,21 @@ import type { MedicineForm } from './use-medicine-form'
 
 export function MedicineFields({ form }: { form: MedicineForm }): ReactNode {
   const { control } = form
+  // The form focuses the first wrong field in the order that they were bound.
+  const name = useField(control, 'name')
+  const dose = useField(control, 'dose')
   const pillCount = useField(control, 'pillCount')
   const pillsPerDose = useField(control, 'pillsPerDose')
   return (
     <>
       <Card>
-        <NameField form={form} />
+        <NameField form={form} field={name} />
         <TextField
           label="Dose"
           hint="As on the label, such as 500 mg or 1 tablet."
           autoCapitalize="none"
           autoCorrect={false}
-          {...useField(control, 'dose')}
+          {...dose}
         />
       </Card>
       <Card>

@@ -1,7 +1,7 @@
+import type { FieldProps } from '@/components/ui/field'
 import { ListGroup, ListRow } from '@/components/ui/list'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
-import { useField } from '@/components/ui/use-field'
 import { useCare } from '@/lib/hooks/use-services'
 import { capitalise } from '@/lib/rules/format'
 import { DRUG_QUERY_LIMIT, type DrugName } from '@clementine/contract/drugs'
@@ -11,8 +11,13 @@ import { View } from 'react-native'
 import type { MedicineForm } from './use-medicine-form'
 
 /** Free text, with suggestions from the drug name source when it can be reached. */
-export function NameField({ form }: { form: MedicineForm }): ReactNode {
-  const field = useField(form.control, 'name')
+export function NameField({
+  form,
+  field,
+}: {
+  form: MedicineForm
+  field: Omit<FieldProps<string>, 'label'>
+}): ReactNode {
   const [typed, setTyped] = useState('')
   const text = typed === field.value ? typed.trim().toLowerCase() : ''
   const found = useDrugNames(text)
