@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
-import { Text } from '@/components/ui/text'
+import { Text, useRoomy } from '@/components/ui/text'
 import { tones } from '@/components/ui/tones'
 import { PromptVoice } from '@/components/voice/prompt-voice'
 import { declareAllWell } from '@/lib/care/alerts/help'
@@ -23,6 +23,8 @@ export function AlertProgress({ standing, onClose }: AlertProgressProps): ReactN
   const care = useCare()
   const now = useNow()
   const { incident, progress, title, detail, alerts, coordinators } = standing
+  // Large text would push the alarm's button and the calls out of sight.
+  const roomy = useRoomy()
   const tone = PROGRESS_TONES[progress]
   const { color, icon } = tones[tone]
   return (
@@ -39,7 +41,7 @@ export function AlertProgress({ standing, onClose }: AlertProgressProps): ReactN
           <Text variant="title" color={color}>
             {title}
           </Text>
-          <Text>{detail}</Text>
+          {roomy && <Text>{detail}</Text>}
         </View>
       </View>
       {isAlarming(incident) && <SoundingAlarm />}
@@ -50,6 +52,7 @@ export function AlertProgress({ standing, onClose }: AlertProgressProps): ReactN
         {tone === 'danger' && coordinators.length > 0 && (
           <OwnText incident={incident} coordinators={coordinators} />
         )}
+        {!roomy && <Text aria-live="polite">{detail}</Text>}
         <EmergencyCall />
       </View>
       <Deliveries alerts={alerts} coordinators={coordinators} seenBy={incident.seenBy} />

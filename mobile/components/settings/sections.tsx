@@ -5,7 +5,7 @@ import { useJump } from '@/components/ui/reveal'
 import { Text } from '@/components/ui/text'
 import type { LucideIcon } from 'lucide-react-native'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import { useRef, type ComponentType, type ReactNode } from 'react'
+import { useDeferredValue, useRef, type ComponentType, type ReactNode } from 'react'
 import { View, type Text as PlainText } from 'react-native'
 
 export type Section = { title: string; icon: LucideIcon; cards: ComponentType[] }
@@ -15,6 +15,8 @@ export function Sections({ sections }: { sections: Section[] }): ReactNode {
   const jump = useJump()
   const contents = useRef<PlainText>(null)
   const headings = useRef<(PlainText | null)[]>([])
+  // The list answers the tap at once, and the cards below it follow.
+  const drawn = useDeferredValue(true, false)
   return (
     <>
       <ListGroup title="Go to" titleRef={contents}>
@@ -23,7 +25,7 @@ export function Sections({ sections }: { sections: Section[] }): ReactNode {
             key={title}
             title={title}
             icon={icon}
-            onPress={() => jump(headings.current[at])}
+            onPress={drawn ? () => jump(headings.current[at]) : undefined}
           />
         ))}
       </ListGroup>
@@ -37,9 +39,7 @@ export function Sections({ sections }: { sections: Section[] }): ReactNode {
             {title}
           </Text>
           <CardLevel value={3}>
-            {cards.map((SettingCard, place) => (
-              <SettingCard key={place} />
-            ))}
+            {drawn && cards.map((SettingCard, place) => <SettingCard key={place} />)}
           </CardLevel>
           <Button
             variant="ghost"

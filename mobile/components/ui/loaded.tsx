@@ -31,7 +31,9 @@ export function Waiting({ label = 'One moment' }: { label?: string }): ReactNode
         size="large"
         color={useColors().primary}
       />
-      <Text color="muted-foreground">{label}</Text>
+      <Text color="muted-foreground" className="text-center">
+        {label}
+      </Text>
     </View>
   )
 }

@@ -32,7 +32,13 @@ export function TextBox({
       allowFontScaling={false}
       placeholderTextColor={useColors()['muted-foreground']}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className={cn(boxClass(error), props.multiline && 'min-h-32', className)}
+      className={cn(
+        boxClass(error),
+        // Tailwind's reset, as compiled, turns an empty box's caret pale grey.
+        'web:placeholder-shown:text-foreground',
+        props.multiline && 'min-h-32',
+        className
+      )}
       style={useTextStyle('body')}
       onChangeText={onChange}
       {...props}
