@@ -1,11 +1,11 @@
 import { z } from 'zod'
 import { coordinatorLink } from './coordinators'
 
-export const alertKind = z.enum(['fall', 'help', 'checkin', 'missed_doses', 'silence', 'test'])
+const alertKind = z.enum(['fall', 'help', 'checkin', 'missed_doses', 'silence', 'test'])
 export type AlertKind = z.infer<typeof alertKind>
 
 /** `sent` means that the gateway took a text or a push. Only `acknowledged` proves it was seen. */
-export const alertStatus = z.enum(['queued', 'sent', 'failed', 'acknowledged'])
+const alertStatus = z.enum(['queued', 'sent', 'failed', 'acknowledged'])
 export type AlertStatus = z.infer<typeof alertStatus>
 
 /** Falls and help repeat until someone answers, and have an allowance of their own. */
@@ -20,7 +20,7 @@ export function isUrgent(kind: AlertKind): boolean {
 const incidentId = z.string().regex(/^[\w:.-]{1,100}$/)
 
 /** What the server's templates need. No route takes the text of a message. */
-export const alertDetails = z.discriminatedUnion('kind', [
+const alertDetails = z.discriminatedUnion('kind', [
   /** `askedForHelp` if they answered "Are you OK?" with help, and did not just stay silent. */
   z.object({ kind: z.literal('fall'), askedForHelp: z.boolean().optional() }),
   /** `unanswered` for an overheard cry whose "Are you OK?" ran out. */
@@ -64,7 +64,7 @@ export const alertRequest = z.object({
 })
 export type AlertRequest = z.infer<typeof alertRequest>
 
-export const heldAlert = z.object({
+const heldAlert = z.object({
   id: incidentId,
   kind: z.enum(['fall', 'help', 'missed_doses', 'silence']),
   /** From now until it is due, worked out afresh for each try. Zero or less is due at once. */

@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 export const TREND_DAYS = 30
 
-export const trendPoint = z.object({
+const trendPoint = z.object({
   /** The client's local date. */
   date: z.iso.date(),
   pain: z.int().min(0).max(10),

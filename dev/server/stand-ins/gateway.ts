@@ -8,7 +8,7 @@ import { html, type Html } from '../../../server/src/http/html'
 import { entryList } from '../desk/entries'
 import type { StandIn, StandInContext } from './types'
 
-export type Notice = Delivery & { coordinatorId: string; kind: NoticeKind; text: string; at: Date }
+type Notice = Delivery & { coordinatorId: string; kind: NoticeKind; text: string; at: Date }
 
 export type GatewayStandIn = StandIn<NotificationGateway> & {
   /** Every call, refused ones included. */

@@ -17,4 +17,4 @@ export type StandIn<Adapter> = {
 
 export type DeskCard = { title: string; body: Html; switches?: DeskSwitch[] }
 
-export type DeskSwitch = { label: string; on: boolean; set(on: boolean): void }
+type DeskSwitch = { label: string; on: boolean; set(on: boolean): void }

@@ -1,5 +1,6 @@
 import type { ClientApi } from '@/lib/ports/client'
 import { BackendError, type Transport } from '@/lib/ports/transport'
+import { health } from '@clementine/contract/devices'
 import { z } from 'zod'
 
 export function createClientApi({ json }: Transport): ClientApi {
@@ -13,7 +14,7 @@ export function createClientApi({ json }: Transport): ClientApi {
         method: 'GET',
         path: '/health',
         auth: 'none',
-        response: z.object({}),
+        response: health,
       }).then(
         () => true,
         () => false

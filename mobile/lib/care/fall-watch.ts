@@ -6,7 +6,7 @@ import type { Care } from './context'
 
 export type Sight = 'paused' | 'starting' | 'person' | 'nobody' | 'broken' | Exclude<View, 'clear'>
 
-export type FallWatchState = {
+type FallWatchState = {
   sight: Sight
   pose: Pose | null
   aspect: number

@@ -5,7 +5,7 @@ import { z, type ZodType } from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 /** `ended` is signed out without having asked to be. */
-export type SessionState = 'opening' | 'signed-in' | 'signed-out' | 'ended'
+type SessionState = 'opening' | 'signed-in' | 'signed-out' | 'ended'
 
 type Call<T> = Omit<BackendRequest<T>, 'sends' | 'auth'>
 

@@ -10,7 +10,7 @@ export function describeWhen(instant: Date, now: Date, client: LinkedClient, own
   return `${capitalise(howLongAgo(instant, now))} · ${moment}${same ? '' : `, ${client.name}'s time`}`
 }
 
-export function howLongAgo(instant: Date, now: Date): string {
+function howLongAgo(instant: Date, now: Date): string {
   const ms = now.getTime() - instant.getTime()
   if (ms < MINUTE) return 'just now'
   if (ms < 2 * HOUR) return `${formatCount(Math.floor(ms / MINUTE), 'minute')} ago`

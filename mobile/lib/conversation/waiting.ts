@@ -18,7 +18,7 @@ export type Waiting = {
   suspend(): void
 }
 
-export type Wait = { called: boolean; question: Question | null }
+type Wait = { called: boolean; question: Question | null }
 
 type WaitingHooks = {
   questions: Questions

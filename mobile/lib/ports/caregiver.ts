@@ -6,7 +6,7 @@ export type CaregiverAdapters = {
   exclusively<T>(work: () => Promise<T>): Promise<T>
 }
 
-export interface PushService {
+interface PushService {
   isAvailable(webPushKey: string | null): boolean
   /** Where this device takes pushes now, which can change. Needs the notifications permission. */
   subscribe(webPushKey: string | null): Promise<PushAddress>

@@ -1,6 +1,6 @@
 export type RecordsAdapters = { files: Files }
 
-export interface Files {
+interface Files {
   /** The share sheet on a phone, a download in the browser. */
   share(file: OutgoingFile): Promise<void>
   /** Null if the person backs out. */

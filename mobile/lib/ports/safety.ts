@@ -12,7 +12,7 @@ export interface Alarm {
 }
 
 /** The device's own dialler and messages. The person still presses call or send. */
-export interface Telephone {
+interface Telephone {
   call(number: string): Promise<void>
   text(numbers: string[], body: string): Promise<void>
 }

@@ -18,7 +18,7 @@ import { randomUUID } from 'node:crypto'
 
 /** `deaf` does the work and loses the answer. `slow` does it after the device has given up. */
 export const FAULTS = ['none', 'offline', 'error', 'hang', 'deaf', 'slow'] as const
-export type Fault = (typeof FAULTS)[number]
+type Fault = (typeof FAULTS)[number]
 
 type Raised = {
   id: string

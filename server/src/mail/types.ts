@@ -30,7 +30,7 @@ export interface Mailbox {
 }
 
 export type StoredMessage = { id: string; receivedAt: Date; source: Buffer }
-export type StoredPage = { total: number; messages: StoredMessage[]; hasMore: boolean }
+type StoredPage = { total: number; messages: StoredMessage[]; hasMore: boolean }
 
 /**
  * All that a provider throws. A library's own error can quote addresses, tokens and mail, so only

@@ -3,7 +3,7 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import type { AddressInfo } from 'node:net'
 import { text } from 'node:stream/consumers'
 
-export type Received = { path: string; headers: IncomingHttpHeaders; body: string; closed: boolean }
+type Received = { path: string; headers: IncomingHttpHeaders; body: string; closed: boolean }
 export type Script = (response: ServerResponse, request: Received) => unknown
 
 /** A local HTTP server that answers as `script` says, which may be changed between calls. */
