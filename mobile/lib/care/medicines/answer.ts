@@ -27,10 +27,12 @@ export function answerDoses(
 ): Promise<DoseChange[]> {
   return care.db.atomically(async (tx) => {
     const { doses } = await settleRegimen(care, tx)
+    // One instant for all of them, since that is how Undo knows them as one answer.
+    const now = care.now()
     const changes = shown.flatMap(({ id, status }) => {
       const before = doses.find((dose) => dose.id === id)
       if (!before || (isAnswered(before) && before.status !== status)) return []
-      const after = withAnswer(before, answer, care.now())
+      const after = withAnswer(before, answer, now)
       return after ? [{ before, after }] : []
     })
     for (const change of changes) await writeChange(tx, change)
