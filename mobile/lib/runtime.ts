@@ -15,7 +15,7 @@ import { routines } from './routines'
 
 export type Services = { care: Care; conversation: Conversation }
 
-export type RuntimeState = {
+type RuntimeState = {
   settings?: Settings
   services?: Services
   failure?: unknown

@@ -3,8 +3,8 @@ import type { Announcement } from '@/lib/replies/types'
 
 /**
  * Brings records up to date from the clock and returns what is due. It runs at launch, on resume,
- * when the network returns, after any write, at `nextAt`, and at least every 30 seconds; never
- * twice at once, and never waiting for another routine.
+ * when the network returns, after any write but a message or the sent log, at `nextAt`, and at
+ * least every 30 seconds; never twice at once, and never waiting for another routine.
  */
 export type Routine = (care: Care, now: Date) => Promise<Due>
 

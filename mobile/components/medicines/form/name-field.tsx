@@ -2,9 +2,10 @@ import type { FieldProps } from '@/components/ui/field'
 import { ListGroup, ListRow } from '@/components/ui/list'
 import { Text } from '@/components/ui/text'
 import { TextField } from '@/components/ui/text-field'
+import { suggestNames } from '@/lib/care/medicines/lookup'
 import { useCare } from '@/lib/hooks/use-services'
 import { capitalise } from '@/lib/rules/format'
-import { DRUG_QUERY_LIMIT, type DrugName } from '@clementine/contract/drugs'
+import type { DrugName } from '@clementine/contract/drugs'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -68,17 +69,17 @@ const MOST_SHOWN = 5
 const TYPING_PAUSE_MS = 200
 
 function useDrugNames(text: string): DrugName[] {
-  const { drugs } = useCare().api
+  const care = useCare()
   const [asked, setAsked] = useState('')
   useEffect(() => {
-    const timer = setTimeout(() => setAsked(text.slice(0, DRUG_QUERY_LIMIT)), TYPING_PAUSE_MS)
+    const timer = setTimeout(() => setAsked(text), TYPING_PAUSE_MS)
     return () => clearTimeout(timer)
   }, [text])
   const { data = [] } = useQuery({
     queryKey: ['drug-names', asked],
-    queryFn: ({ signal }) => (asked.length < 2 ? [] : drugs.search(asked, signal)),
+    queryFn: ({ signal }) => suggestNames(care, asked, signal),
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
+    refetchOnWindowFocus: false,
   })
   return text ? data : []
 }

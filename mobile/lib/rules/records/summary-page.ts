@@ -27,6 +27,7 @@ export function summaryPage(summary: Summary): string {
 <meta name="viewport" content="width=device-width">
 <title>Summary for the doctor</title>
 <style>${STYLE}</style>
+<main>
 ${tag('h1', person)}
 ${tag('p', `${covers}, from Clementine`)}
 <h2>Medicines</h2>
@@ -34,6 +35,7 @@ ${rows.length > 0 ? `<table><thead><tr><th>Medicine<th>Dose<th>Schedule<th>Confi
 <div class="charts">${chart(summary, 'pain')}${chart(summary, 'mood')}</div>
 <h2>Possible falls</h2>
 ${falls.length > 0 ? `<ul>${[...falls.slice(0, MOST_FALLS), ...more].map((fall) => tag('li', fall)).join('')}</ul>` : '<p>None seen.</p>'}
+</main>
 ${tag('footer', SUMMARY_CAVEAT)}
 </html>`
 }
