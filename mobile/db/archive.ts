@@ -1,4 +1,4 @@
-import { getTableColumns, sql } from 'drizzle-orm'
+import { getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Queries } from './connection'
 import { alerts, coordinators, fallEvents } from './schema/alerts'
@@ -36,10 +36,7 @@ export const entityNames = Object.keys(entities) as Entity[]
 export async function readRecords(tx: Queries, onProgress: OnProgress): Promise<Records> {
   const records: Partial<Record<Entity, unknown[]>> = {}
   for (const [at, name] of entityNames.entries()) {
-    records[name] = await tx
-      .select()
-      .from(entities[name])
-      .orderBy(sql`rowid`)
+    records[name] = await selectAll(tx, entities[name])
     onProgress((at + 1) / entityNames.length)
   }
   return records as Records
@@ -65,6 +62,34 @@ export async function replaceRecords(
 
 const BATCH = 5000
 
+// As JSON a batch at a time, because fetching cell by cell is several times slower.
+async function selectAll(tx: Queries, table: SQLiteTable): Promise<unknown[]> {
+  const columns = Object.entries(getTableColumns(table))
+  // SQLite's JSON rounds fractions. The tables that have any are small.
+  if (columns.some(([, { columnType }]) => columnType === 'SQLiteReal'))
+    return tx
+      .select()
+      .from(table)
+      .orderBy(sql`rowid`)
+
+  const rows: Record<string, unknown>[] = []
+  for (let last = 0; ;) {
+    // Led by WITH, which keeps these large results out of the read cache.
+    const [[end, batch]] = await tx.values<[number | null, string]>(sql`
+      with batch as (select rowid as place, * from ${table} where rowid > ${last} order by rowid limit ${BATCH})
+      select max(place), json_group_array(json_array(${namesOf(table)})) from batch`)
+    if (end === null) return rows
+    last = end
+    for (const cells of JSON.parse(batch) as unknown[][]) {
+      const row: Record<string, unknown> = {}
+      columns.forEach(([key, column], at) => {
+        row[key] = cells[at] === null ? null : column.mapFromDriverValue(cells[at])
+      })
+      rows.push(row)
+    }
+  }
+}
+
 // As one JSON value, because binding a parameter for each cell is many times slower.
 async function insertMany(
   tx: Queries,
@@ -75,13 +100,16 @@ async function insertMany(
   const cells = rows.map((row) =>
     columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key])))
   )
-  const names = sql.join(
-    columns.map(([, { name }]) => sql.identifier(name)),
-    sql`, `
-  )
   const values = sql.raw(columns.map((_, at) => `json_extract(cells, '$[${at}]')`).join(', '))
   // Materialised, or SQLite would parse each row again for each of its columns.
-  await tx.run(sql`insert into ${table} (${names})
+  await tx.run(sql`insert into ${table} (${namesOf(table)})
     with given as materialized (select jsonb(value) as cells from json_each(${JSON.stringify(cells)}))
     select ${values} from given`)
+}
+
+function namesOf(table: SQLiteTable): SQL {
+  return sql.join(
+    Object.values(getTableColumns(table)).map(({ name }) => sql.identifier(name)),
+    sql`, `
+  )
 }
