@@ -1,4 +1,5 @@
 import { AppFrame } from '@/components/shell/app-frame'
+import { OpenEarly } from '@/components/shell/open-early'
 import { createQueryClient } from '@/components/shell/query-client'
 import { SettingsContext, useRuntime } from '@/lib/hooks/use-runtime'
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold'
@@ -24,7 +25,9 @@ export default function RootLayout(): ReactNode {
     [runtime]
   )
 
-  if (!settings || !(fontsLoaded || fontError)) return null
+  if (!settings) return null
+  if (!(fontsLoaded || fontError))
+    return settings.state.getState().role === 'client' && <OpenEarly />
   return (
     <SettingsContext value={settings}>
       <QueryClientProvider client={client}>

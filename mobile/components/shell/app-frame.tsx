@@ -1,4 +1,4 @@
-import { useColors } from '@/lib/hooks/use-colors'
+import { colorsOf, DarkContext } from '@/lib/hooks/use-colors'
 import { useSetting } from '@/lib/hooks/use-runtime'
 import { PortalHost } from '@rn-primitives/portal'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
@@ -18,15 +18,17 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
 
   const dark = useColorScheme().colorScheme === 'dark'
   const base = dark ? DarkTheme : DefaultTheme
-  const { background, card, border, primary, foreground: text } = useColors()
+  const { background, card, border, primary, foreground: text } = colorsOf(dark)
   return (
     <ThemeProvider
       value={{ ...base, colors: { ...base.colors, background, card, border, primary, text } }}>
       <GestureRoot style={{ flex: 1 }}>
         <StatusBar style={dark ? 'light' : 'dark'} />
-        {children}
-        <FailureDialog />
-        <PortalHost />
+        <DarkContext value={dark}>
+          {children}
+          <FailureDialog />
+          <PortalHost />
+        </DarkContext>
       </GestureRoot>
     </ThemeProvider>
   )
