@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { placeholders, prepared } from '../db/prepared'
 import { deliveries, type AlertRow, type DeliveryRow } from '../db/schema'
 import type { ClientChange } from '../devices/with-client'
 import { clientJobKey, enqueue, type Job } from '../jobs/queue'
@@ -31,7 +32,7 @@ export async function dispatch(
   planned: DeliveryRow[],
   ...otherJobs: Job[]
 ): Promise<void> {
-  if (planned.length > 0) await tx.insert(deliveries).values(planned)
+  for (const delivery of planned) await addDelivery(tx).execute(delivery)
   await enqueue(tx, ...planned.map((delivery) => deliveryJob(client.id, delivery, 0)), ...otherJobs)
 }
 
@@ -57,3 +58,11 @@ export function repeatJob(clientId: string, incidentId: string, round: number): 
 export function repeatJobKey(clientId: string, incidentId: string): string {
   return clientJobKey(clientId, `repeat/${incidentId}`)
 }
+
+const addDelivery = prepared('add delivery', (tx) =>
+  tx
+    .insert(deliveries)
+    .values(
+      placeholders('id', 'alertId', 'sessionId', 'purpose', 'kind', 'text', 'createdAt', 'status')
+    )
+)

@@ -1,8 +1,9 @@
 import { isUrgent, type AlertRequest, type Incident } from '@clementine/contract/alerts'
 import { takesAlert } from '@clementine/contract/coordinators'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { isAlertOf, isIncident } from '../db/joins'
+import { placeholders, prepared } from '../db/prepared'
 import { alerts, heldAlerts, incidents, type AlertRow, type IncidentRow } from '../db/schema'
 import type { ClientChange } from '../devices/with-client'
 import { HttpError } from '../http/errors'
@@ -30,9 +31,7 @@ export async function raisePosted(
   const facts = { id, kind: details.kind, message, happenedAt, fromHold: false }
   const raised = await raise(change, facts, recipients)
   if (raised) {
-    await tx
-      .delete(heldAlerts)
-      .where(and(eq(heldAlerts.clientId, client.id), eq(heldAlerts.id, id)))
+    await dropHold(tx).execute({ clientId: client.id, id })
     return raised
   }
 
@@ -62,11 +61,11 @@ export async function raise(
 ): Promise<Incident | null> {
   const { tx, client, now } = change
   if (recipients.length === 0) return null
-  const [incident] = await tx
-    .insert(incidents)
-    .values({ ...facts, clientId: client.id, createdAt: now })
-    .onConflictDoNothing()
-    .returning()
+  const [incident] = await addIncident(tx).execute({
+    ...facts,
+    clientId: client.id,
+    createdAt: now,
+  })
   if (!incident) return null
   const repeats = isUrgent(incident.kind) ? [repeatJob(client.id, incident.id, 1)] : []
   return tell(change, incident, recipients, ...repeats)
@@ -97,7 +96,7 @@ export async function tell(
     text: message,
     createdAt: now,
   })
-  if (rows.length > 0) await tx.insert(alerts).values(rows)
+  for (const row of rows) await addAlert(tx).execute(row)
   await dispatch(change, planned, ...otherJobs)
   return describeIncident({ incident, seenBy: null }, rows, planned, now)
 }
@@ -113,3 +112,41 @@ export function isOpen(incident: IncidentRow): boolean {
 export function noCoordinator(): HttpError {
   return new HttpError(409, 'no_coordinator', 'No coordinator takes this alert.')
 }
+
+const addIncident = prepared('add incident', (tx) =>
+  tx
+    .insert(incidents)
+    .values(
+      placeholders('id', 'clientId', 'kind', 'message', 'happenedAt', 'fromHold', 'createdAt')
+    )
+    .onConflictDoNothing()
+    .returning()
+)
+
+const addAlert = prepared('add alert', (tx) =>
+  tx
+    .insert(alerts)
+    .values(
+      placeholders(
+        'id',
+        'clientId',
+        'coordinatorId',
+        'incidentId',
+        'kind',
+        'message',
+        'createdAt',
+        'status'
+      )
+    )
+)
+
+const dropHold = prepared('drop hold', (tx) =>
+  tx
+    .delete(heldAlerts)
+    .where(
+      and(
+        eq(heldAlerts.clientId, sql.placeholder('clientId')),
+        eq(heldAlerts.id, sql.placeholder('id'))
+      )
+    )
+)

@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm'
+import { count, sql } from 'drizzle-orm'
 import type { Queries } from '../db/connection'
+import { prepared } from '../db/prepared'
 
 export type Payloads = {
   /** `tries` counts the calls that the gateway has had. */
@@ -26,13 +27,7 @@ export type Job = {
 /** In a transaction, the jobs exist if and only if it commits. A job may run twice. */
 export async function enqueue(tx: Queries, ...jobs: Job[]): Promise<void> {
   if (jobs.length === 0) return
-  await tx.execute(sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select (task, payload, null, now() + "delayMs" * interval '1 millisecond', "maxAttempts", key,
-        case when urgent then 0 else 1 end, null)::graphile_worker.job_spec
-      from json_to_recordset(${JSON.stringify(jobs)})
-        as job(task text, payload json, "delayMs" float8, "maxAttempts" int, key text, urgent boolean)
-    ))`)
+  await addJobs(tx).execute({ jobs: JSON.stringify(jobs) })
 }
 
 export async function cancelJob(tx: Queries, key: string): Promise<void> {
@@ -53,3 +48,12 @@ export async function cancelClientJobs(tx: Queries, clientId: string): Promise<v
 export function codeJobKey(email: string): string {
   return `code/${email}`
 }
+
+const addJobs = prepared('add jobs', (tx) =>
+  tx.select({ added: count() }).from(sql`graphile_worker.add_jobs(array(
+    select (task, payload, null, now() + "delayMs" * interval '1 millisecond', "maxAttempts", key,
+      case when urgent then 0 else 1 end, null)::graphile_worker.job_spec
+    from json_to_recordset(${sql.placeholder('jobs')})
+      as job(task text, payload json, "delayMs" float8, "maxAttempts" int, key text, urgent boolean)
+  ))`)
+)
