@@ -194,6 +194,17 @@ it.each(
   expect(meaningOf(text)).not.toMatch(WRITES)
 })
 
+it.each([
+  'I feel a bit low today',
+  'my temperature is high today',
+  'I had some bad news today',
+  'feeling rather down this morning',
+  'I feel cold today',
+  "I'm a bit under the weather today",
+])('"%s" is not sent to search', (text) => {
+  expect(understand(text, context).route).toMatch(/checkin|chat/)
+})
+
 describe('slots', () => {
   const friday = { date: '2027-01-08' }
   const fridayAtTwo = { ...friday, time: '14:00' }

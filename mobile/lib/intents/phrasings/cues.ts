@@ -20,3 +20,9 @@ export const NAMES_A_ROUTE = say(`
   (to | it | any) (rain | snow) | temperature | name * (me | mine | am i) | my name
 `)
 export const NAMES_SOMETHING_ELSE = say('<elsewhere> | <word_game>')
+
+export const OWN_STATE = say(`
+  ^ (i (feel | felt) | [i am | i have been] feeling | my (temperature | blood | pulse | heart))
+  under the weather
+`)
+export const OWN_PAST = say('^ i (had | got | was | went | have had)')

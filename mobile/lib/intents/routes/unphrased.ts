@@ -13,6 +13,9 @@ export function readUnphrased(request: Request, weights: Weights): Intent {
   const asks = (request.isQuestion || cue.ASKING.isIn(words)) && !cue.CHANGING.isIn(words)
   const [medicine] = findSpelled(words, context.medicines).spelled
   const scored = scoreRoute(featuresOf(request), weights, certaintyNeeded(request))
+  // "Low today" and "this morning" are also how people tell of themselves.
+  if ((scored === 'search' || scored === 'appointment') && !asks && cue.OWN_STATE.isIn(words))
+    return { route: 'checkin', action: 'unclear' }
   // Talk of the person's own medicines stays on the device.
   switch (scored ?? (medicine ? 'medicine' : 'chat')) {
     case 'medicine':
@@ -32,7 +35,7 @@ export function readUnphrased(request: Request, weights: Weights): Intent {
     case 'checkin':
       return { route: 'checkin', action: asks ? 'trend' : 'unclear' }
     case 'search':
-      return searchFor(words)
+      return !asks && cue.OWN_PAST.isIn(words) ? { route: 'chat' } : searchFor(words)
     case 'chat':
       return { route: 'chat' }
   }
